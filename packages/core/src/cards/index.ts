@@ -1,0 +1,3 @@
+export * from './card.schema';
+export * from './folder.schema';
+export * from './image.schema';

@@ -1,0 +1,10 @@
+/** Source of the current time. Tests hand in a clock that they advance. */
+export interface Clock {
+  getNow(): Date;
+}
+
+export const systemClock: Clock = {getNow: () => new Date()};
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;

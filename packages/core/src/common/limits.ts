@@ -1,0 +1,14 @@
+export const BYTES_PER_MEGABYTE = 1024 * 1024;
+
+export const MIN_PHOTO_SHORT_SIDE_PIXELS = 1000;
+export const MAX_PHOTO_BYTES = 30 * BYTES_PER_MEGABYTE;
+export const MAX_PHOTO_PIXELS = 110_000_000;
+export const MAX_IMPORT_BYTES = 20 * BYTES_PER_MEGABYTE;
+export const MAX_IMPORT_ROWS = 50_000;
+export const MAX_JSON_BODY_BYTES = BYTES_PER_MEGABYTE;
+export const MAX_LONG_TEXT_LENGTH = 5000;
+export const MAX_SHORT_TEXT_LENGTH = 200;
+export const MAX_FOLDER_NAME_LENGTH = 40;
+export const MAX_QUANTITY = 9999;
+export const MAX_AMOUNT = 100_000_000;
+export const HOURLY_LOOKUP_LIMIT = 60;

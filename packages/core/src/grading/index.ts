@@ -1,0 +1,3 @@
+export * from './centering';
+export * from './overallGrade';
+export * from './report.schema';
