@@ -12,27 +12,20 @@ export interface FloatTensor {
 }
 
 const sessionsByPath = new Map<string, Promise<InferenceSession>>();
-let inferenceThreadCount = 1;
-
-/** Sets the intra-operator thread count of models that have not been loaded yet. */
-export function setInferenceThreadCount(threadCount: number): void {
-  inferenceThreadCount = threadCount;
-}
 
 /** Returns the absolute path of a file in this package's models/ directory. */
 export function resolveModelPath(fileName: string): string {
   return fileURLToPath(new URL(`../../models/${fileName}`, import.meta.url));
 }
 
-function loadSession(modelPath: string): Promise<InferenceSession> {
+/** Loads a model once per process. It runs on one thread, since each core has its own worker. */
+export function loadModel(modelPath: string): Promise<InferenceSession> {
   let session = sessionsByPath.get(modelPath);
   if (session === undefined) {
     session = onnxRuntime.InferenceSession.create(modelPath, {
-      intraOpNumThreads: inferenceThreadCount,
+      intraOpNumThreads: 1,
       interOpNumThreads: 1,
       logSeverityLevel: 3,
-      // Idle threads must not spin: the other analysis workers need those cores.
-      extra: {session: {intra_op: {allow_spinning: '0'}}},
     });
     sessionsByPath.set(modelPath, session);
   }
@@ -44,7 +37,7 @@ export async function runModel(
   modelPath: string,
   input: FloatTensor,
 ): Promise<FloatTensor[]> {
-  const session = await loadSession(modelPath);
+  const session = await loadModel(modelPath);
   const outputs = await session.run({
     [session.inputNames[0]]: new onnxRuntime.Tensor(
       'float32',
