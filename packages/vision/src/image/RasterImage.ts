@@ -1,8 +1,11 @@
-/** 8-bit sRGB pixels, row-major, three interleaved channels, no row padding. */
-export interface RasterImage {
-  data: Uint8Array;
+export interface ImageSize {
   width: number;
   height: number;
+}
+
+/** 8-bit sRGB pixels, row-major, three interleaved channels, no row padding. */
+export interface RasterImage extends ImageSize {
+  data: Uint8Array;
 }
 
 export const CHANNEL_COUNT = 3;

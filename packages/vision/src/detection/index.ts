@@ -1,0 +1,2 @@
+export * from './CardDetection';
+export * from './LocatedSide';

@@ -1,0 +1,4 @@
+export * from './homography';
+export * from './outline';
+export * from './Point';
+export * from './quadrilateral';

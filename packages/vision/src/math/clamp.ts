@@ -1,0 +1,4 @@
+/** Returns `value` limited to the closed interval from `minimum` to `maximum`. */
+export function clamp(value: number, minimum: number, maximum: number): number {
+  return Math.min(maximum, Math.max(minimum, value));
+}

@@ -1,0 +1,4 @@
+/** Converts a logit to a probability. */
+export function computeSigmoid(logit: number): number {
+  return 1 / (1 + Math.exp(-logit));
+}

@@ -1,0 +1,5 @@
+export * from './clamp';
+export * from './computeSigmoid';
+export * from './fitLine';
+export * from './peaks';
+export * from './statistics';
