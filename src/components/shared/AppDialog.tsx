@@ -1,0 +1,81 @@
+import type {ReactElement, ReactNode} from 'react';
+import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {Modal, Portal} from 'react-native-paper';
+import {createStyleHook, MAX_DIALOG_WIDTH, RADII, SPACING} from '../../theme';
+import {AppText} from './AppText';
+
+interface AppDialogProps {
+  title: string;
+  /** Called on a tap outside the dialog and on Android's back button. */
+  onDismiss: () => void;
+  /** The buttons, with the confirming one last. */
+  actions: ReactNode;
+  children: ReactNode;
+}
+
+/** A modal dialog that is open while it is mounted. Its content scrolls, and it stays above the keyboard. */
+export function AppDialog({
+  title,
+  onDismiss,
+  actions,
+  children,
+}: AppDialogProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Portal>
+      <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
+        <View style={styles.viewport}>
+          <Modal
+            visible
+            onDismiss={onDismiss}
+            overlayAccessibilityLabel="Close dialog"
+            style={styles.overlay}
+            contentContainerStyle={styles.surface}>
+            <View
+              role="dialog"
+              aria-modal
+              aria-label={title}
+              style={styles.dialog}>
+              <AppText role="heading" variant="title" style={styles.title}>
+                {title}
+              </AppText>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}>
+                {children}
+              </ScrollView>
+              <View style={styles.actions}>{actions}</View>
+            </View>
+          </Modal>
+        </View>
+      </KeyboardAvoidingView>
+    </Portal>
+  );
+}
+
+const useStyles = createStyleHook(({colors}) => ({
+  viewport: {flex: 1},
+  overlay: {alignItems: 'center', padding: SPACING.lg},
+  surface: {
+    width: '100%',
+    maxWidth: MAX_DIALOG_WIDTH,
+    maxHeight: '100%',
+    borderRadius: RADII.dialog,
+    backgroundColor: colors.surface,
+  },
+  dialog: {flexShrink: 1},
+  title: {padding: SPACING.xl, paddingBottom: SPACING.sm},
+  content: {
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.xl,
+    paddingVertical: SPACING.xs,
+  },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: SPACING.sm,
+    padding: SPACING.xl,
+    paddingTop: SPACING.lg,
+  },
+}));

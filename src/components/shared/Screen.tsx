@@ -1,0 +1,86 @@
+import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
+import {useContext, type ReactElement, type ReactNode} from 'react';
+import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {CONTENT_COLUMN, createStyleHook, SPACING} from '../../theme';
+
+interface ScreenProps {
+  /** Fixed above the content, usually a `ScreenHeader`. It must cover the top inset. */
+  header?: ReactNode;
+  /** Fixed below the content, clear of the home bar and the keyboard. */
+  footer?: ReactNode;
+  /** False when the content is a list that scrolls itself; the content then has no padding. */
+  isScrollable?: boolean;
+  children: ReactNode;
+}
+
+/** The frame of a screen: background, safe areas, keyboard avoidance and a centred column that scrolls. */
+export function Screen({
+  header,
+  footer,
+  isScrollable = true,
+  children,
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const contentTopInset = header ? 0 : insets.top;
+  const contentBottomInset = footer ? 0 : bottomInset;
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[
+        styles.screen,
+        {
+          paddingTop: contentTopInset,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}>
+      {header}
+      {isScrollable ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            styles.scrollContent,
+            {paddingBottom: SPACING.xxl + contentBottomInset},
+          ]}>
+          {children}
+        </ScrollView>
+      ) : (
+        <View
+          style={[styles.fixedContent, {paddingBottom: contentBottomInset}]}>
+          {children}
+        </View>
+      )}
+      {footer ? (
+        <View style={[styles.footerBar, {paddingBottom: bottomInset}]}>
+          <View style={styles.footerContent}>{footer}</View>
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStyleHook(({colors}) => ({
+  screen: {flex: 1, backgroundColor: colors.background},
+  scrollContent: {
+    ...CONTENT_COLUMN,
+    flexGrow: 1,
+    gap: SPACING.xl,
+    padding: SPACING.lg,
+  },
+  fixedContent: {...CONTENT_COLUMN, flex: 1},
+  footerBar: {
+    backgroundColor: colors.surface,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.outlineVariant,
+  },
+  footerContent: {
+    ...CONTENT_COLUMN,
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+}));

@@ -1,0 +1,54 @@
+import type {AnalysisKind, BoundingBox, CardSide} from '@mintgauge/core';
+import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
+import type {
+  CompositeScreenProps,
+  NavigatorScreenParams,
+} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Scan: undefined;
+  Collection: undefined;
+  Account: undefined;
+};
+
+export type StackRoutes = {
+  SignIn: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  /** `cardId` names an existing card to regrade. */
+  Capture: {kind: AnalysisKind; cardId?: string};
+  Analyzing: {jobId: string};
+  Result: {
+    cardId: string;
+    /** The report that this scan produced; the card's newest report when omitted. */
+    reportId?: string;
+    /** On a regrade whose photos show another card, that card's name. */
+    mismatchedSubjectName?: string;
+  };
+  CardDetail: {cardId: string};
+  Viewer: {
+    cardId: string;
+    /** The report whose images and marks to show; the card's own images when omitted. */
+    reportId?: string;
+    side: CardSide;
+    /** The index in the report's `defects` to zoom to on opening. */
+    defectIndex?: number;
+    /** The region of the side's image to zoom to on opening. */
+    region?: BoundingBox;
+    showsCenteringLines?: boolean;
+  };
+};
+
+export type StackScreenProps<Name extends keyof StackRoutes> =
+  NativeStackScreenProps<StackRoutes, Name>;
+
+export type TabScreenProps<Name extends keyof TabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<TabRoutes, Name>,
+  StackScreenProps<'Tabs'>
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackRoutes {}
+  }
+}

@@ -1,0 +1,5 @@
+export * from './AppearanceProvider';
+export * from './colors';
+export * from './createStyleHook';
+export * from './themes';
+export * from './tokens';
