@@ -1,0 +1,3 @@
+export * from './measureWear';
+export * from './scoreWear';
+export * from './SideWear';
