@@ -1,0 +1,4 @@
+export * from './CardReading';
+export * from './identifyCard';
+export * from './readCardSide';
+export * from './SideReading';
