@@ -17,6 +17,7 @@ export default defineConfig({
           ...TIMEOUTS,
           name: 'integration',
           include: ['{server,test/integration}/**/*.test.ts'],
+          globalSetup: 'test/support/globalSetup.ts',
         },
       },
     ],

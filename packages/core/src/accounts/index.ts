@@ -1,2 +1,3 @@
 export * from './auth.schema';
+export * from './creditPeriod';
 export * from './entitlement.schema';

@@ -1,1 +1,2 @@
 export * from './price.schema';
+export * from './priceSummary';

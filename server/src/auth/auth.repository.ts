@@ -1,0 +1,98 @@
+import type {User} from '@mintgauge/core';
+import type {Queryable} from '../database/pool';
+import type {Transaction} from '../database/transaction';
+
+export interface UserRow {
+  id: string;
+  email: string | null;
+  password_hash: string | null;
+  created_at: Date;
+}
+
+export function mapUserRow(row: UserRow): User {
+  return {
+    id: row.id,
+    email: row.email,
+    isAnonymous: row.email === null,
+    createdAt: row.created_at.toISOString(),
+  };
+}
+
+export async function insertAnonymousUser(
+  database: Queryable,
+  now: Date,
+): Promise<UserRow> {
+  const {rows} = await database.query<UserRow>(
+    'INSERT INTO users (created_at) VALUES ($1) RETURNING *',
+    [now],
+  );
+  return rows[0];
+}
+
+export async function findUserByEmail(
+  database: Queryable,
+  email: string,
+): Promise<UserRow | null> {
+  const {rows} = await database.query<UserRow>(
+    'SELECT * FROM users WHERE email = $1',
+    [email],
+  );
+  return rows[0] ?? null;
+}
+
+/** The lock mode leaves foreign key checks against the row unblocked. */
+export async function findUserForUpdate(
+  transaction: Transaction,
+  userId: string,
+): Promise<UserRow | null> {
+  const {rows} = await transaction.query<UserRow>(
+    'SELECT * FROM users WHERE id = $1 FOR NO KEY UPDATE',
+    [userId],
+  );
+  return rows[0] ?? null;
+}
+
+export async function updateCredentials(
+  database: Queryable,
+  userId: string,
+  email: string,
+  passwordHash: string,
+): Promise<UserRow> {
+  const {rows} = await database.query<UserRow>(
+    'UPDATE users SET email = $2, password_hash = $3 WHERE id = $1 RETURNING *',
+    [userId, email, passwordHash],
+  );
+  return rows[0];
+}
+
+export async function insertSession(
+  database: Queryable,
+  userId: string,
+  tokenHash: Buffer,
+  now: Date,
+): Promise<void> {
+  await database.query(
+    'INSERT INTO sessions (token_hash, user_id, created_at) VALUES ($1, $2, $3)',
+    [tokenHash, userId, now],
+  );
+}
+
+export async function findSessionUserId(
+  database: Queryable,
+  tokenHash: Buffer,
+): Promise<string | null> {
+  const {rows} = await database.query<{user_id: string}>(
+    'SELECT user_id FROM sessions WHERE token_hash = $1',
+    [tokenHash],
+  );
+  return rows[0]?.user_id ?? null;
+}
+
+export async function deleteSession(
+  database: Queryable,
+  tokenHash: Buffer,
+): Promise<void> {
+  await database.query('DELETE FROM sessions WHERE token_hash = $1', [
+    tokenHash,
+  ]);
+}

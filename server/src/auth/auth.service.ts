@@ -1,0 +1,136 @@
+import {createHash, randomBytes} from 'node:crypto';
+import {
+  type Credentials,
+  openCreditPeriod,
+  type Session,
+  type User,
+} from '@mintgauge/core';
+// The library's defaults are argon2id with OWASP's minimum cost: 19 MiB and 2 passes.
+import {hash as hashPassword, verify as verifyPassword} from '@node-rs/argon2';
+import {getErrorCode, UNIQUE_VIOLATION} from '../database/errorCodes';
+import type {Queryable} from '../database/pool';
+import {runInTransaction} from '../database/transaction';
+import {saveCreditPeriod} from '../entitlements/entitlements.repository';
+import {ApiError, createUnauthorizedError} from '../http/ApiError';
+import type {Dependencies} from '../ServerDependencies';
+import {
+  deleteSession,
+  findSessionUserId,
+  findUserByEmail,
+  insertAnonymousUser,
+  insertSession,
+  mapUserRow,
+  updateCredentials,
+  type UserRow,
+} from './auth.repository';
+import {runInUserTransaction} from './runInUserTransaction';
+
+const TOKEN_BYTES = 32;
+
+function hashToken(token: string): Buffer {
+  return createHash('sha256').update(token).digest();
+}
+
+async function openSession(
+  database: Queryable,
+  user: UserRow,
+  now: Date,
+): Promise<Session> {
+  const token = randomBytes(TOKEN_BYTES).toString('base64url');
+  await insertSession(database, user.id, hashToken(token), now);
+  return {token, user: mapUserRow(user)};
+}
+
+async function isPasswordCorrect(
+  user: UserRow | null,
+  password: string,
+): Promise<boolean> {
+  if (user?.password_hash) {
+    return verifyPassword(user.password_hash, password);
+  }
+  // Equal work for an unknown address, so the response time does not reveal who has an account.
+  await hashPassword(password);
+  return false;
+}
+
+/** Returns the id of the token's user. */
+export async function authenticateToken(
+  database: Queryable,
+  token: string,
+): Promise<string> {
+  const userId = await findSessionUserId(database, hashToken(token));
+  if (userId === null) {
+    throw createUnauthorizedError();
+  }
+  return userId;
+}
+
+export function signInAnonymously({
+  pool,
+  clock,
+}: Dependencies<'pool' | 'clock'>): Promise<Session> {
+  const now = clock.getNow();
+  return runInTransaction(pool, async transaction => {
+    const user = await insertAnonymousUser(transaction, now);
+    await saveCreditPeriod(transaction, user.id, openCreditPeriod('free', now));
+    return openSession(transaction, user, now);
+  });
+}
+
+export async function signInWithEmail(
+  {pool, clock}: Dependencies<'pool' | 'clock'>,
+  {email, password}: Credentials,
+): Promise<Session> {
+  const user = await findUserByEmail(pool, email);
+  if (!(await isPasswordCorrect(user, password)) || user === null) {
+    throw new ApiError(
+      401,
+      'invalid_credentials',
+      "That e-mail address and password don't match.",
+    );
+  }
+  return openSession(pool, user, clock.getNow());
+}
+
+/** Gives an anonymous user credentials. A repeat with the same credentials succeeds, since a reply can be lost. */
+export async function linkEmail(
+  {pool}: Dependencies<'pool'>,
+  userId: string,
+  {email, password}: Credentials,
+): Promise<User> {
+  const passwordHash = await hashPassword(password);
+  try {
+    return await runInUserTransaction(
+      pool,
+      userId,
+      async (transaction, user) => {
+        if (user.email === null) {
+          return mapUserRow(
+            await updateCredentials(transaction, userId, email, passwordHash),
+          );
+        }
+        if (user.email === email && (await isPasswordCorrect(user, password))) {
+          return mapUserRow(user);
+        }
+        throw new ApiError(
+          409,
+          'already_linked',
+          'This account already has an e-mail address.',
+        );
+      },
+    );
+  } catch (error) {
+    if (getErrorCode(error) === UNIQUE_VIOLATION) {
+      throw new ApiError(
+        409,
+        'email_taken',
+        'That e-mail address already has an account. Sign in instead.',
+      );
+    }
+    throw error;
+  }
+}
+
+export function signOut(database: Queryable, token: string): Promise<void> {
+  return deleteSession(database, hashToken(token));
+}

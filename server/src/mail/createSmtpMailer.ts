@@ -1,0 +1,17 @@
+import {createTransport} from 'nodemailer';
+import type {Mailer} from './Mailer';
+
+export function createSmtpMailer(
+  smtpUrl: string,
+  senderAddress: string,
+): Mailer {
+  const transport = createTransport(smtpUrl);
+  return {
+    async sendMail(message) {
+      await transport.sendMail({
+        ...message,
+        from: {name: 'Mintgauge', address: senderAddress},
+      });
+    },
+  };
+}

@@ -1,0 +1,88 @@
+import {availableParallelism} from 'node:os';
+import {z} from 'zod';
+
+const MIN_SECRET_LENGTH = 16;
+const MAX_PORT = 65_535;
+
+export const portSchema = z.coerce
+  .number(`must be a port from 0 to ${MAX_PORT}`)
+  .int()
+  .min(0)
+  .max(MAX_PORT);
+
+function createCountSchema(minimum: number): z.ZodCoercedNumber {
+  return z.coerce
+    .number(`must be an integer of at least ${minimum}`)
+    .int()
+    .min(minimum);
+}
+
+const httpUrlSchema = z.url({
+  protocol: /^https?$/,
+  error: 'must be an http:// or https:// URL',
+});
+
+const settingsSchema = z
+  .object({
+    DATABASE_URL: z
+      .string(
+        'must be a URL such as postgres://user:password@host:5432/database',
+      )
+      .regex(/^postgres(ql)?:\/\//),
+    // The job runner keeps one connection for notifications.
+    DATABASE_POOL_SIZE: createCountSchema(2).optional(),
+    HOST: z.string().default('127.0.0.1'),
+    PORT: portSchema.default(3000),
+    /** The base of signed image URLs. Without it, each request's own origin is used. */
+    PUBLIC_URL: httpUrlSchema.optional(),
+    /** Comma-separated addresses or CIDR ranges of proxies whose X-Forwarded-* headers are trusted. */
+    TRUSTED_PROXIES: z.string().optional(),
+    LOG_LEVEL: z
+      .enum(
+        ['debug', 'info', 'warn', 'error', 'silent'],
+        'must be debug, info, warn, error or silent',
+      )
+      .default('info'),
+    ANALYZER_WORKER_COUNT: createCountSchema(1).default(availableParallelism),
+    IMAGE_DIRECTORY: z.string('must name the directory that stores images'),
+    URL_SIGNING_SECRET: z
+      .string(
+        `must be a random string of at least ${MIN_SECRET_LENGTH} characters`,
+      )
+      .min(MIN_SECRET_LENGTH),
+    SMTP_URL: z
+      .url({protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL'})
+      .optional(),
+    SUPPORT_EMAIL: z.email('must be an e-mail address').optional(),
+  })
+  .refine(settings => !settings.SMTP_URL || settings.SUPPORT_EMAIL, {
+    path: ['SUPPORT_EMAIL'],
+    error: 'is required when SMTP_URL is set',
+    when: () => true,
+  });
+
+export type Settings = z.infer<typeof settingsSchema>;
+export type Environment = Record<string, string | undefined>;
+
+/** A start-up failure whose one-line message tells the operator what to change. */
+export class StartupError extends Error {}
+
+/** Validates environment variables, treating an empty one as unset. The error names each bad one, without its value. */
+export function parseSettings(environment: Environment): Settings {
+  const result = settingsSchema.safeParse(omitEmptyVariables(environment));
+  if (!result.success) {
+    const problems = new Set(
+      result.error.issues.map(
+        issue => `${issue.path.join('.')} ${issue.message}`,
+      ),
+    );
+    throw new StartupError(`Invalid settings: ${[...problems].join('; ')}.`);
+  }
+  return result.data;
+}
+
+export function omitEmptyVariables(environment: Environment): Environment {
+  return Object.fromEntries(
+    Object.entries(environment).filter(([, value]) => value),
+  );
+}
