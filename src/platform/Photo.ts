@@ -28,3 +28,6 @@ export interface Cropper {
   /** Opens the crop and straighten step on the whole photo. Never downscales. Returns null when cancelled. */
   cropPhoto(photo: Photo, options: CropOptions): Promise<Photo | null>;
 }
+
+/** JPEG quality, from 0 to 1, of a photo that an adapter encodes. Lower values blur edge wear. */
+export const PHOTO_JPEG_QUALITY = 0.95;
