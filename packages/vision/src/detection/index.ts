@@ -1,2 +1,3 @@
 export * from './CardDetection';
+export * from './detectCard';
 export * from './LocatedSide';

@@ -1,3 +1,4 @@
+import {projectOntoLine} from './line';
 import type {Point, Quadrilateral} from './Point';
 
 /** An axis-aligned rectangle with its top left corner at (`x`, `y`). */
@@ -64,4 +65,15 @@ export function computeMeanSize([a, b, c, d]: Quadrilateral): {
 /** Returns the signed area, which is positive for clockwise corners. */
 export function computeArea([a, b, c, d]: Quadrilateral): number {
   return ((c.x - a.x) * (d.y - b.y) - (d.x - b.x) * (c.y - a.y)) / 2;
+}
+
+/** Returns true when `corners` are finite, clockwise and strictly convex. */
+export function isConvex(corners: Quadrilateral): boolean {
+  return corners.every(
+    (corner, index) =>
+      projectOntoLine(
+        [corner, corners[(index + 1) % 4]],
+        corners[(index + 2) % 4],
+      ).y > 0,
+  );
 }

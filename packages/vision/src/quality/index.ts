@@ -1,0 +1,2 @@
+export * from './findRejectionReason';
+export * from './photoFingerprint';
