@@ -1,0 +1,10 @@
+export * from './card/CardDesign';
+export * from './card/createCardDesign';
+export * from './card/renderCardSide';
+export * from './photo/PhotoScene';
+export * from './photo/renderPhoto';
+export {TABLE_SURFACE_NAMES, type TableSurfaceName} from './photo/renderTable';
+export * from './random';
+export * from './sampleCards';
+export * from './sampleDesigns';
+export * from './samplePhotos';
