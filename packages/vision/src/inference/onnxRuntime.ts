@@ -11,33 +11,42 @@ export interface FloatTensor {
   dims: readonly number[];
 }
 
-const sessionsByPath = new Map<string, Promise<InferenceSession>>();
+/** A model's path, or a function that builds its bytes. */
+export type ModelSource = string | (() => Promise<Uint8Array>);
+
+/** One thread, since each core has its own worker. */
+const SESSION_OPTIONS: InferenceSession.SessionOptions = {
+  intraOpNumThreads: 1,
+  interOpNumThreads: 1,
+  logSeverityLevel: 3,
+};
+
+const sessionsBySource = new Map<ModelSource, Promise<InferenceSession>>();
 
 /** Returns the absolute path of a file in this package's models/ directory. */
 export function resolveModelPath(fileName: string): string {
   return fileURLToPath(new URL(`../../models/${fileName}`, import.meta.url));
 }
 
-/** Loads a model once per process. It runs on one thread, since each core has its own worker. */
-export function loadModel(modelPath: string): Promise<InferenceSession> {
-  let session = sessionsByPath.get(modelPath);
-  if (session === undefined) {
-    session = onnxRuntime.InferenceSession.create(modelPath, {
-      intraOpNumThreads: 1,
-      interOpNumThreads: 1,
-      logSeverityLevel: 3,
-    });
-    sessionsByPath.set(modelPath, session);
-  }
+async function createSession(model: ModelSource): Promise<InferenceSession> {
+  return typeof model === 'string'
+    ? onnxRuntime.InferenceSession.create(model, SESSION_OPTIONS)
+    : onnxRuntime.InferenceSession.create(await model(), SESSION_OPTIONS);
+}
+
+/** Loads a model once per process. */
+export function loadModel(model: ModelSource): Promise<InferenceSession> {
+  const session = sessionsBySource.get(model) ?? createSession(model);
+  sessionsBySource.set(model, session);
   return session;
 }
 
 /** Runs a single-input model, loading it on first use, and returns its outputs in declaration order. */
 export async function runModel(
-  modelPath: string,
+  model: ModelSource,
   input: FloatTensor,
 ): Promise<FloatTensor[]> {
-  const session = await loadModel(modelPath);
+  const session = await loadModel(model);
   const outputs = await session.run({
     [session.inputNames[0]]: new onnxRuntime.Tensor(
       'float32',
