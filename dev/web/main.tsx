@@ -1,0 +1,13 @@
+import {createRoot} from 'react-dom/client';
+import {App} from '../../App';
+import {createBrowserPlatform} from './createBrowserPlatform';
+import {isStorageLocked} from './storage/storageLock';
+
+const secondTabNotice = document.getElementById('second-tab-notice')!;
+secondTabNotice.hidden = !(await isStorageLocked());
+const platform = await createBrowserPlatform();
+secondTabNotice.remove();
+
+createRoot(document.getElementById('root')!).render(
+  <App platform={platform} />,
+);
