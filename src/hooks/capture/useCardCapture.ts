@@ -54,7 +54,7 @@ export function useCardCapture({
   function enqueuePhotos(jobPhotos: Photo[]): void {
     setErrorMessage(null);
     enqueueJob.mutate(
-      {kind, cardId, photoUris: jobPhotos.map(photo => photo.uri)},
+      {kind, cardId, photos: jobPhotos},
       {
         onSuccess: job => onJobCreated(job.id),
         onError: error => setErrorMessage(getErrorMessage(error)),
@@ -68,7 +68,10 @@ export function useCardCapture({
   ): Promise<Photo | null> {
     const candidate =
       findPhotoError(photo) === null
-        ? await cropper.cropPhoto(photo, {...options, confirmLabel: 'Use photo'})
+        ? await cropper.cropPhoto(photo, {
+            ...options,
+            confirmLabel: 'Use photo',
+          })
         : photo;
     const photoError = candidate && findPhotoError(candidate);
     setErrorMessage(photoError);
@@ -85,7 +88,8 @@ export function useCardCapture({
     try {
       let acceptedPhotos = keptPhotos;
       for (const photo of await loadPhotos()) {
-        const title = acceptedPhotos.length === 0 ? 'Crop the front' : 'Crop the back';
+        const title =
+          acceptedPhotos.length === 0 ? 'Crop the front' : 'Crop the back';
         const croppedPhoto = await cropValidPhoto(photo, {title, cancelLabel});
         if (croppedPhoto === null) {
           return;
