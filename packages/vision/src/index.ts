@@ -1,0 +1,8 @@
+export * from './identity';
+export {
+  analyzeSide,
+  type SideRequest,
+  type SideResult,
+} from './pipeline/analyzeSide';
+export {combineSides} from './pipeline/combineSides';
+export {loadAllModels} from './pipeline/models';

@@ -1,0 +1,80 @@
+import {
+  type AnalysisKind,
+  type AnalysisRefusal,
+  computeCenteringPercentages,
+  describeGrade,
+  type GradeMeasurements,
+  limitGradeRange,
+} from '@mintgauge/core';
+import {type CardReading, identifyCard} from '../identity';
+import {isDuplicatePhoto} from '../quality';
+import {scoreWear} from '../wear';
+import type {SideCondition, SideResult} from './analyzeSide';
+import {getModelVersion} from './models';
+
+export interface AnalyzedCard {
+  status: 'ok';
+  cardConfidence: number;
+  reading: CardReading;
+  measurements: GradeMeasurements | null;
+  images: {front: Uint8Array; back: Uint8Array | null; thumbnail: Uint8Array};
+}
+
+function combineConditions(
+  front: SideCondition,
+  back: SideCondition | null,
+): GradeMeasurements {
+  const {scores, defects, wearGradeRange} = scoreWear(
+    front.wear,
+    back?.wear ?? null,
+  );
+  const centeringPercentages = computeCenteringPercentages(
+    front.geometry.centeringLines,
+    back?.geometry.centeringLines ?? null,
+  );
+  const measurements = {
+    ...scores,
+    centeringPercentages,
+    defects,
+    wearGradeRange,
+    psaGradeRange: limitGradeRange(wearGradeRange, centeringPercentages),
+    geometry: {front: front.geometry, back: back?.geometry ?? null},
+    modelVersion: getModelVersion(),
+  };
+  return {...measurements, explanation: describeGrade(measurements)};
+}
+
+/** Combines the sides of one card. An identification ignores a refused back; a grade reports the refusal. */
+export function combineSides(
+  kind: AnalysisKind,
+  front: SideResult,
+  backResult: SideResult | null,
+): AnalyzedCard | AnalysisRefusal {
+  if (front.status !== 'ok') {
+    return front;
+  }
+  if (kind === 'grade' && backResult !== null && backResult.status !== 'ok') {
+    return backResult;
+  }
+  const back = backResult?.status === 'ok' ? backResult : null;
+  if (
+    front.condition &&
+    back?.condition &&
+    isDuplicatePhoto(front.condition.fingerprint, back.condition.fingerprint)
+  ) {
+    return {status: 'image_rejected', side: 'back', reason: 'duplicate_photo'};
+  }
+  return {
+    status: 'ok',
+    cardConfidence: front.cardConfidence,
+    reading: identifyCard(front.reading, back?.reading ?? null),
+    measurements:
+      front.condition &&
+      combineConditions(front.condition, back?.condition ?? null),
+    images: {
+      front: front.imageJpeg,
+      back: back?.imageJpeg ?? null,
+      thumbnail: front.thumbnailJpeg,
+    },
+  };
+}
