@@ -133,3 +133,9 @@ export function PhotoPickerSheet(props: PhotoPickerSheetProps): ReactElement {
     </OverlaySheet>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
+  thumbnail: {width: 60, height: 80, borderRadius: RADII.control},
+  labels: {flex: 1, paddingLeft: SPACING.xs},
+});
