@@ -1,0 +1,37 @@
+import {skipToken, useQuery} from '@tanstack/react-query';
+import {usePlatform} from '../context/PlatformContext';
+import {useUserServices} from '../context/ServicesContext';
+import type {PendingJob} from '../services/jobs/PendingJob';
+
+function useUri(
+  kind: string,
+  key: string | null,
+  loadUri: (key: string) => Promise<string>,
+): string | null {
+  const {data} = useQuery({
+    queryKey: [kind, key],
+    queryFn: key === null ? skipToken : () => loadUri(key),
+    staleTime: Infinity,
+    retry: 1,
+  });
+  return data ?? null;
+}
+
+/** Returns a local URI for a server image; null while it loads, and offline if it was never opened. */
+export function useImageUri(imageId: string | null): string | null {
+  const {imageCache} = useUserServices();
+  return useUri('image', imageId, id => imageCache.getUri(id));
+}
+
+export function useThumbnailUri(imageId: string | null): string | null {
+  const {imageCache} = useUserServices();
+  return useUri('thumbnail', imageId, id => imageCache.getUri(id));
+}
+
+/** Returns the URI of the job's front photo. */
+export function useJobPhotoUri(job: PendingJob | null): string | null {
+  const {fileSystem} = usePlatform();
+  return useUri('jobPhoto', job?.localImagePaths[0] ?? null, path =>
+    fileSystem.getDisplayUri(path),
+  );
+}
