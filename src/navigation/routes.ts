@@ -12,6 +12,18 @@ export type TabRoutes = {
   Account: undefined;
 };
 
+export type ViewerOverlay = 'none' | 'centering' | 'defects';
+
+/** What the Viewer shows on opening. */
+export type ViewerTarget = {
+  side: CardSide;
+  overlay?: ViewerOverlay;
+  /** The index in the report's `defects` to zoom to. */
+  defectIndex?: number;
+  /** The region of the side's image to zoom to. */
+  region?: BoundingBox;
+};
+
 export type StackRoutes = {
   SignIn: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
@@ -22,20 +34,16 @@ export type StackRoutes = {
     cardId: string;
     /** The report that this scan produced; the card's newest report when omitted. */
     reportId?: string;
+    /** True when the scan added a report to an existing card. */
+    isRegrade?: boolean;
     /** On a regrade whose photos show another card, that card's name. */
     mismatchedSubjectName?: string;
   };
   CardDetail: {cardId: string};
-  Viewer: {
+  Viewer: ViewerTarget & {
     cardId: string;
     /** The report whose images and marks to show; the card's own images when omitted. */
     reportId?: string;
-    side: CardSide;
-    /** The index in the report's `defects` to zoom to on opening. */
-    defectIndex?: number;
-    /** The region of the side's image to zoom to on opening. */
-    region?: BoundingBox;
-    showsCenteringLines?: boolean;
   };
 };
 

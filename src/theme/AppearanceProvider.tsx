@@ -9,7 +9,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import {useColorScheme} from 'react-native';
+import {StatusBar, useColorScheme} from 'react-native';
 import {PaperProvider} from 'react-native-paper';
 import {z} from 'zod';
 import type {KeyValueStorage} from '../platform';
@@ -81,6 +81,9 @@ export function AppearanceProvider({
       <PaperProvider
         theme={scheme === 'dark' ? DARK_THEME : LIGHT_THEME}
         settings={PAPER_SETTINGS}>
+        <StatusBar
+          barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
+        />
         {children}
       </PaperProvider>
     </AppearanceContext>

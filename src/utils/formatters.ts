@@ -42,8 +42,8 @@ export function formatDate(timestamp: string): string {
   return format(timestamp, 'MMM d, yyyy');
 }
 
-export function formatDateTime(timestamp: string): string {
-  return format(timestamp, 'MMM d, yyyy, h:mm a');
+export function formatTime(timestamp: string): string {
+  return format(timestamp, 'h:mm a');
 }
 
 /** Formats the time since an ISO timestamp. A future timestamp, which clock skew causes, reads "just now". */
@@ -71,4 +71,9 @@ export function formatPrinting({
   return [year, setName || manufacturer, cardNumber && `#${cardNumber}`]
     .filter(Boolean)
     .join(' · ');
+}
+
+/** Formats a fraction of the parent's size as a layout percentage. */
+export function formatLayoutPercentage(fraction: number): `${number}%` {
+  return `${100 * fraction}%`;
 }

@@ -8,6 +8,8 @@ interface AppDialogProps {
   title: string;
   /** Called on a tap outside the dialog and on Android's back button. */
   onDismiss: () => void;
+  /** False ignores a tap outside the dialog, which protects typed text. */
+  isDismissable?: boolean;
   /** The buttons, with the confirming one last. */
   actions: ReactNode;
   children: ReactNode;
@@ -17,6 +19,7 @@ interface AppDialogProps {
 export function AppDialog({
   title,
   onDismiss,
+  isDismissable = true,
   actions,
   children,
 }: AppDialogProps): ReactElement {
@@ -28,6 +31,8 @@ export function AppDialog({
           <Modal
             visible
             onDismiss={onDismiss}
+            dismissable={isDismissable}
+            dismissableBackButton
             overlayAccessibilityLabel="Close dialog"
             style={styles.overlay}
             contentContainerStyle={styles.surface}>

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {createStyleHook, RADII, useAppTheme, type Tone} from '../../theme';
+import {formatLayoutPercentage} from '../../utils/formatters';
 
 interface MeterProps {
   /** The filled share, from 0 to 1. */
@@ -17,7 +18,10 @@ export function Meter({fraction, tone = 'primary'}: MeterProps): ReactElement {
       <View
         style={[
           styles.fill,
-          {width: `${100 * fraction}%`, backgroundColor: colors[tone]},
+          {
+            width: formatLayoutPercentage(fraction),
+            backgroundColor: colors[tone],
+          },
         ]}
       />
     </View>

@@ -11,6 +11,8 @@ interface ScreenProps {
   footer?: ReactNode;
   /** False when the content is a list that scrolls itself; the content then has no padding. */
   isScrollable?: boolean;
+  /** Lets content that does not scroll exceed the column's width. */
+  isFullWidth?: boolean;
   children: ReactNode;
 }
 
@@ -19,6 +21,7 @@ export function Screen({
   header,
   footer,
   isScrollable = true,
+  isFullWidth = false,
   children,
 }: ScreenProps): ReactElement {
   const styles = useStyles();
@@ -50,7 +53,11 @@ export function Screen({
         </ScrollView>
       ) : (
         <View
-          style={[styles.fixedContent, {paddingBottom: contentBottomInset}]}>
+          style={[
+            styles.fixedContent,
+            !isFullWidth && CONTENT_COLUMN,
+            {paddingBottom: contentBottomInset},
+          ]}>
           {children}
         </View>
       )}
@@ -71,7 +78,7 @@ const useStyles = createStyleHook(({colors}) => ({
     gap: SPACING.xl,
     padding: SPACING.lg,
   },
-  fixedContent: {...CONTENT_COLUMN, flex: 1},
+  fixedContent: {flex: 1},
   footerBar: {
     backgroundColor: colors.surface,
     borderTopWidth: StyleSheet.hairlineWidth,

@@ -1,0 +1,59 @@
+import {countCreditsLeft, CREDIT_PERIOD_DAYS} from '@mintgauge/core';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useEntitlement} from '../../hooks/useEntitlement';
+import {SPACING} from '../../theme';
+import {formatCount, formatDate} from '../../utils/formatters';
+import {formatRemainingCredits, PLAN_LABELS} from '../../utils/plans';
+import {AppText, LoadingState, Meter, Section} from '../shared';
+
+export function PlanSection(): ReactElement {
+  const {data: entitlement} = useEntitlement();
+  if (!entitlement) {
+    return (
+      <Section title="Plan">
+        <LoadingState label="Checking your plan…" />
+      </Section>
+    );
+  }
+  const {plan, gradesAllowed, gradesUsed, periodEnd} = entitlement;
+  return (
+    <Section title="Plan">
+      <View>
+        <AppText variant="title">{PLAN_LABELS[plan]} plan</AppText>
+        <AppText variant="secondary" color="onSurfaceVariant">
+          {formatCount(gradesAllowed, 'full grade')} every {CREDIT_PERIOD_DAYS}{' '}
+          days. Identifying and pricing are unlimited.
+        </AppText>
+      </View>
+      <View style={styles.credits}>
+        <View style={styles.row}>
+          <AppText variant="strong">Grade credits</AppText>
+          <AppText variant="price">
+            {formatRemainingCredits(entitlement)}
+          </AppText>
+        </View>
+        <Meter fraction={countCreditsLeft(entitlement) / gradesAllowed} />
+        <View style={styles.row}>
+          <AppText variant="caption" color="onSurfaceVariant">
+            {gradesUsed} used
+          </AppText>
+          <AppText variant="caption" color="onSurfaceVariant">
+            Refreshes {formatDate(periodEnd)}
+          </AppText>
+        </View>
+      </View>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  credits: {gap: SPACING.sm},
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+});

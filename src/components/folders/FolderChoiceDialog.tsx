@@ -1,0 +1,105 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {folderInputSchema, type FolderInput} from '@mintgauge/core';
+import {useState, type ReactElement} from 'react';
+import {useForm} from 'react-hook-form';
+import {View} from 'react-native';
+import {useCreateFolder, useFolders} from '../../hooks/useFolders';
+import {getErrorMessage} from '../../services/api/errors';
+import {AppButton, AppDialog, FormTextField, Notice, RadioRow} from '../shared';
+
+/** The choice "New folder". Folder ids are UUIDs, so none equals it. */
+const NEW_FOLDER_CHOICE = 'new';
+
+interface FolderChoiceDialogProps {
+  title: string;
+  confirmLabel: string;
+  initialFolderId?: string | null;
+  /** The state of the caller's mutation that `onConfirm` starts. */
+  isSaving: boolean;
+  saveError: Error | null;
+  onConfirm: (folderId: string | null) => void;
+  onCancel: () => void;
+}
+
+/** Chooses an existing folder, no folder, or a new one, which it creates before calling `onConfirm`. */
+export function FolderChoiceDialog({
+  title,
+  confirmLabel,
+  initialFolderId = null,
+  isSaving,
+  saveError,
+  onConfirm,
+  onCancel,
+}: FolderChoiceDialogProps): ReactElement {
+  const {data: folders = []} = useFolders();
+  const createFolder = useCreateFolder();
+  const [choice, setChoice] = useState(initialFolderId);
+  const {control, handleSubmit} = useForm({
+    resolver: zodResolver(folderInputSchema),
+    defaultValues: {name: ''},
+  });
+  const isPending = isSaving || createFolder.isPending;
+  const error =
+    saveError ?? (choice === NEW_FOLDER_CHOICE ? createFolder.error : null);
+
+  const confirmNewFolder = (input: FolderInput): void =>
+    createFolder.mutate(input, {
+      onSuccess: ({id}) => {
+        // Selecting the folder keeps a retry after a failed save from creating it again.
+        setChoice(id);
+        onConfirm(id);
+      },
+    });
+  const confirmChoice = async (): Promise<void> => {
+    if (!isPending) {
+      await (choice === NEW_FOLDER_CHOICE
+        ? handleSubmit(confirmNewFolder)()
+        : onConfirm(choice));
+    }
+  };
+  const options = [
+    {id: null, name: 'No folder'},
+    ...folders,
+    {id: NEW_FOLDER_CHOICE, name: 'New folder'},
+  ];
+
+  return (
+    <AppDialog
+      title={title}
+      onDismiss={onCancel}
+      isDismissable={choice !== NEW_FOLDER_CHOICE}
+      actions={
+        <>
+          <AppButton variant="text" label="Cancel" onPress={onCancel} />
+          <AppButton
+            label={confirmLabel}
+            isLoading={isPending}
+            onPress={confirmChoice}
+          />
+        </>
+      }>
+      <View role="radiogroup" aria-label="Folder">
+        {options.map(({id, name}) => (
+          <RadioRow
+            key={String(id)}
+            title={name}
+            isSelected={id === choice}
+            onSelect={() => setChoice(id)}
+          />
+        ))}
+      </View>
+      {choice === NEW_FOLDER_CHOICE && (
+        <FormTextField
+          control={control}
+          name="name"
+          label="Folder name"
+          autoFocus
+          autoCapitalize="words"
+          returnKeyType="done"
+          onSubmitEditing={confirmChoice}
+        />
+      )}
+      {error && <Notice tone="error" message={getErrorMessage(error)} />}
+    </AppDialog>
+  );
+}

@@ -1,0 +1,34 @@
+import type {Card} from '@mintgauge/core';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {usePrice} from '../../hooks/usePrice';
+import {formatMoney} from '../../utils/formatters';
+import {AppText} from '../shared';
+import {isSamplePrice, MISSING_PRICE_TITLES} from './priceText';
+
+/** The card's latest median, or the reason that it has none. */
+export function EstimatedValue({card}: {card: Card}): ReactElement {
+  const {data: price, isLoading} = usePrice(card.id);
+  const {median, currency} =
+    price?.status === 'ok'
+      ? price
+      : {median: card.estimatedValue, currency: card.currency};
+  const missingStatus =
+    price?.status === 'insufficient_data' ? price.status : 'unavailable';
+  return (
+    <View accessible>
+      <AppText variant="caption" color="onSurfaceVariant">
+        {isSamplePrice(price) ? 'Estimated value (sample)' : 'Estimated value'}
+      </AppText>
+      {median === null ? (
+        <AppText variant="strong">
+          {isLoading ? 'Checking prices…' : MISSING_PRICE_TITLES[missingStatus]}
+        </AppText>
+      ) : (
+        <AppText variant="value" numberOfLines={1} adjustsFontSizeToFit>
+          {formatMoney(median, currency)}
+        </AppText>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,69 @@
+import type {AxisLines, CenteringLines} from '@mintgauge/core';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {FIXED_COLORS} from '../../theme';
+import {formatLayoutPercentage} from '../../utils/formatters';
+
+const LINE_WIDTH = 1;
+const LINES: readonly {name: keyof AxisLines; color: string}[] = [
+  {name: 'outerStart', color: FIXED_COLORS.outerLine},
+  {name: 'innerStart', color: FIXED_COLORS.innerLine},
+  {name: 'innerEnd', color: FIXED_COLORS.innerLine},
+  {name: 'outerEnd', color: FIXED_COLORS.outerLine},
+];
+
+/** Draws the card's edges and inner frame over a parent that has the bounds of the report image. */
+export function CenteringOverlay({
+  lines: {leftRight, topBottom},
+}: {
+  lines: CenteringLines;
+}): ReactElement {
+  return (
+    <View style={styles.overlay}>
+      {leftRight &&
+        LINES.map(({name, color}) => (
+          <View
+            key={name}
+            style={[
+              styles.line,
+              styles.vertical,
+              {
+                left: formatLayoutPercentage(leftRight[name]),
+                backgroundColor: color,
+              },
+            ]}
+          />
+        ))}
+      {topBottom &&
+        LINES.map(({name, color}) => (
+          <View
+            key={name}
+            style={[
+              styles.line,
+              styles.horizontal,
+              {
+                top: formatLayoutPercentage(topBottom[name]),
+                backgroundColor: color,
+              },
+            ]}
+          />
+        ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {...StyleSheet.absoluteFill, pointerEvents: 'none'},
+  // The shadow keeps a line visible on a white border.
+  line: {
+    position: 'absolute',
+    boxShadow: `0 0 1px ${FIXED_COLORS.photoBackground}`,
+  },
+  vertical: {top: 0, bottom: 0, width: LINE_WIDTH, marginLeft: -LINE_WIDTH / 2},
+  horizontal: {
+    left: 0,
+    right: 0,
+    height: LINE_WIDTH,
+    marginTop: -LINE_WIDTH / 2,
+  },
+});

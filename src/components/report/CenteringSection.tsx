@@ -1,0 +1,155 @@
+import {
+  getCenteringGradeLimits,
+  MESSAGES,
+  type CardSide,
+  type CenteringPercentages,
+  type GradeReport,
+} from '@mintgauge/core';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {Divider} from 'react-native-paper';
+import {createStyleHook, RADII, SPACING} from '../../theme';
+import {SIDE_LABELS} from '../../utils/sides';
+import {AppText, Notice, Section, Tag} from '../shared';
+import {CenteringOverlay} from './CenteringOverlay';
+import {OWNER_ADJUSTED_LABEL} from './GradeOverview';
+import {ReportImagePair} from './ReportImagePair';
+import {useOpenViewer} from './useOpenViewer';
+
+interface SideRatiosProps {
+  side: CardSide;
+  leftRight: string | null;
+  topBottom: string | null;
+}
+
+function SideRatios({
+  side,
+  leftRight,
+  topBottom,
+}: SideRatiosProps): ReactElement {
+  const styles = useStyles();
+  const axes = [
+    {label: 'Left-right', ratio: leftRight},
+    {label: 'Top-bottom', ratio: topBottom},
+  ];
+  return (
+    <View style={styles.sideRatios}>
+      <AppText variant="strong">{SIDE_LABELS[side]}</AppText>
+      {axes.map(({label, ratio}) => (
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${SIDE_LABELS[side]} ${label.toLowerCase()}: ${ratio ?? MESSAGES.notMeasurable}`}
+          style={styles.ratio}>
+          <AppText variant="caption" color="onSurfaceVariant">
+            {label}
+          </AppText>
+          <AppText variant={ratio ? 'strong' : 'label'}>
+            {ratio ?? MESSAGES.notMeasurable}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function GraderLimits({
+  percentages,
+}: {
+  percentages: CenteringPercentages;
+}): ReactElement {
+  const styles = useStyles();
+  const limits = getCenteringGradeLimits(percentages);
+  if (limits.length === 0) {
+    return (
+      <Notice message="This card has no border or frame to measure, so its grade comes from corners, edges and surface." />
+    );
+  }
+  return (
+    <>
+      <Divider />
+      <AppText variant="strong">Best grade this centering allows</AppText>
+      <View style={styles.limits}>
+        {limits.map(({grader, maxGrade, label}) => (
+          <View
+            key={grader}
+            accessible
+            role="group"
+            aria-label={`${grader}: ${label}`}
+            style={styles.limit}>
+            <AppText variant="label" color="onSurfaceVariant">
+              {grader}
+            </AppText>
+            <AppText
+              variant={label === String(maxGrade) ? 'title' : 'label'}
+              align="center">
+              {label}
+            </AppText>
+          </View>
+        ))}
+      </View>
+    </>
+  );
+}
+
+export function CenteringSection({
+  report,
+}: {
+  report: GradeReport;
+}): ReactElement {
+  const styles = useStyles();
+  const openViewer = useOpenViewer(report);
+  return (
+    <Section
+      title="Centering"
+      accessory={
+        report.isOwnerAdjusted && (
+          <Tag tone="warning" label={OWNER_ADJUSTED_LABEL} />
+        )
+      }>
+      <ReportImagePair
+        report={report}
+        overlayName="centering lines"
+        renderOverlay={(_side, geometry) => (
+          <CenteringOverlay lines={geometry.centeringLines} />
+        )}
+        onPress={side => openViewer({side, overlay: 'centering'})}
+      />
+      <View style={styles.ratios}>
+        <SideRatios
+          side="front"
+          leftRight={report.centeringFrontLR}
+          topBottom={report.centeringFrontTB}
+        />
+        <SideRatios
+          side="back"
+          leftRight={report.centeringBackLR}
+          topBottom={report.centeringBackTB}
+        />
+      </View>
+      <GraderLimits percentages={report.centeringPercentages} />
+    </Section>
+  );
+}
+
+const useStyles = createStyleHook(({colors}) => ({
+  ratios: {flexDirection: 'row', gap: SPACING.md},
+  sideRatios: {flex: 1, gap: 2},
+  ratio: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.xs,
+    paddingRight: SPACING.xs,
+  },
+  limits: {flexDirection: 'row', gap: SPACING.sm},
+  limit: {
+    flex: 1,
+    alignItems: 'center',
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.control,
+    backgroundColor: colors.surfaceVariant,
+  },
+}));

@@ -1,0 +1,54 @@
+import {describe, expect, test} from 'vitest';
+import {getCornerRegion} from './cornerRegion';
+
+function createGeometry(
+  imageWidthPixels: number,
+  imageHeightPixels: number,
+  margin = 0.05,
+) {
+  return {
+    imageWidthPixels,
+    imageHeightPixels,
+    cardBounds: {
+      x: margin,
+      y: margin,
+      width: 1 - 2 * margin,
+      height: 1 - 2 * margin,
+    },
+    centeringLines: {leftRight: null, topBottom: null},
+  };
+}
+
+describe.each([
+  ['portrait', 1000, 1400],
+  ['landscape', 1400, 1000],
+])('%s image', (_orientation, widthPixels, heightPixels) => {
+  test.each([
+    ['front', 'cornerTL', 0.05, 0.05],
+    ['front', 'cornerBR', 0.95, 0.95],
+    ['back', 'cornerTL', 0.95, 0.05],
+    ['back', 'cornerBR', 0.05, 0.95],
+  ] as const)(
+    'the %s region of %s is a square around (%d, %d)',
+    (side, corner, expectedX, expectedY) => {
+      const {x, y, width, height} = getCornerRegion(
+        createGeometry(widthPixels, heightPixels),
+        side,
+        corner,
+      );
+      expect(width * widthPixels).toBeCloseTo(height * heightPixels);
+      expect(Math.abs(x + width / 2 - expectedX)).toBeLessThan(width / 2);
+      expect(Math.abs(y + height / 2 - expectedY)).toBeLessThan(height / 2);
+    },
+  );
+});
+
+test('the region stays inside an image that has no margin', () => {
+  const region = getCornerRegion(
+    createGeometry(1000, 1400, 0),
+    'front',
+    'cornerTR',
+  );
+  expect(region.x + region.width).toBeCloseTo(1);
+  expect(region.y).toBe(0);
+});

@@ -1,0 +1,50 @@
+import {NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useMemo, type ReactElement} from 'react';
+import {Portal} from 'react-native-paper';
+import {useSession} from '../hooks/useSession';
+import {AnalyzingScreen} from '../screens/analyzing/AnalyzingScreen';
+import {CaptureScreen} from '../screens/capture/CaptureScreen';
+import {CardDetailScreen} from '../screens/card-detail/CardDetailScreen';
+import {ResultScreen} from '../screens/result/ResultScreen';
+import {SignInScreen} from '../screens/sign-in/SignInScreen';
+import {ViewerScreen} from '../screens/viewer/ViewerScreen';
+import {createNavigationTheme, useAppTheme} from '../theme';
+import type {StackRoutes} from './routes';
+import {TabNavigator} from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+export function RootNavigator(): ReactElement {
+  const theme = useAppTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const {user} = useSession();
+  return (
+    <NavigationContainer
+      theme={navigationTheme}
+      documentTitle={{enabled: false}}>
+      {/* Dialogs render in this host, where the data and navigation contexts are available. */}
+      <Portal.Host>
+        <Stack.Navigator screenOptions={{headerShown: false}}>
+          {user ? (
+            <>
+              <Stack.Screen name="Tabs" component={TabNavigator} />
+              <Stack.Screen name="Capture" component={CaptureScreen} />
+              <Stack.Screen name="Analyzing" component={AnalyzingScreen} />
+              <Stack.Screen name="Result" component={ResultScreen} />
+              <Stack.Screen name="CardDetail" component={CardDetailScreen} />
+              {/* The swipe-back gesture would compete with panning the image. */}
+              <Stack.Screen
+                name="Viewer"
+                component={ViewerScreen}
+                options={{animation: 'fade', gestureEnabled: false}}
+              />
+            </>
+          ) : (
+            <Stack.Screen name="SignIn" component={SignInScreen} />
+          )}
+        </Stack.Navigator>
+      </Portal.Host>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,71 @@
+import {useEffect, type ReactElement} from 'react';
+import {JobProgress} from '../../components/analyzing/JobProgress';
+import {getJobInterruption} from '../../components/analyzing/jobStatus';
+import {JobInterruptionView} from '../../components/analyzing/JobInterruptionView';
+import {
+  AppButton,
+  OfflineBanner,
+  Screen,
+  ScreenHeader,
+} from '../../components/shared';
+import {useIsOnline} from '../../hooks/useIsOnline';
+import {useJob} from '../../hooks/useJobs';
+import type {StackScreenProps} from '../../navigation/routes';
+
+export function AnalyzingScreen({
+  navigation,
+  route,
+}: StackScreenProps<'Analyzing'>): ReactElement {
+  const job = useJob(route.params.jobId);
+  const isOnline = useIsOnline();
+  const interruption = job && getJobInterruption(job, isOnline);
+  const outcome = job?.outcome;
+  const isRegrade = Boolean(job?.cardId);
+
+  useEffect(() => {
+    if (outcome?.status === 'ok') {
+      navigation.replace('Result', {
+        cardId: outcome.cardId,
+        reportId: outcome.reportId ?? undefined,
+        isRegrade,
+        mismatchedSubjectName: outcome.mismatchedSubjectName ?? undefined,
+      });
+    }
+  }, [outcome, isRegrade, navigation]);
+
+  const continuesUnattended =
+    job !== null && (interruption === null || interruption.remedy === 'wait');
+  return (
+    <Screen
+      header={
+        <>
+          <ScreenHeader title="Analyzing" onBack={navigation.goBack} />
+          <OfflineBanner />
+        </>
+      }
+      footer={
+        continuesUnattended && (
+          <AppButton
+            variant="secondary"
+            label="Continue in the background"
+            onPress={navigation.goBack}
+          />
+        )
+      }>
+      {job && !interruption && <JobProgress job={job} />}
+      {job && interruption && (
+        <JobInterruptionView
+          job={job}
+          interruption={interruption}
+          onRetake={() =>
+            navigation.replace('Capture', {
+              kind: job.kind,
+              cardId: job.cardId ?? undefined,
+            })
+          }
+          onDiscard={navigation.goBack}
+        />
+      )}
+    </Screen>
+  );
+}
