@@ -1,0 +1,9 @@
+/** A possible position of the design's outermost element along one card edge. */
+export interface FrameCandidate {
+  /** Distance from the card's edge. */
+  depthMm: number;
+  /** An edge's probabilities sum to at most 1; the remainder means that there is nothing to measure. */
+  probability: number;
+  /** Probability that this is the inner line of a border, rather than a logo, text or a fragment of a frame. */
+  borderProbability: number;
+}
