@@ -1,7 +1,13 @@
+import {registerAnalysisRoutes} from './analysis/analysis.routes';
 import {registerAuthRoutes} from './auth/auth.routes';
+import {registerCardRoutes} from './cards/cards.routes';
 import {registerEntitlementRoutes} from './entitlements/entitlements.routes';
+import {registerFolderRoutes} from './folders/folders.routes';
 import {registerHealthRoutes} from './health/health.routes';
 import type {ApiInstance} from './http/ApiInstance';
+import {registerImageRoutes} from './images/images.routes';
+import {registerPriceRoutes} from './prices/prices.routes';
+import {registerReportRoutes} from './reports/reports.routes';
 import type {ServerDependencies} from './ServerDependencies';
 
 type RouteRegistrar = (
@@ -11,7 +17,13 @@ type RouteRegistrar = (
 
 /** One entry for each feature directory. */
 export const ROUTE_REGISTRARS: readonly RouteRegistrar[] = [
+  registerAnalysisRoutes,
   registerAuthRoutes,
+  registerCardRoutes,
   registerEntitlementRoutes,
+  registerFolderRoutes,
   registerHealthRoutes,
+  registerImageRoutes,
+  registerPriceRoutes,
+  registerReportRoutes,
 ];

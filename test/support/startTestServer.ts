@@ -1,9 +1,10 @@
-import {mkdtemp, rm} from 'node:fs/promises';
+import {mkdtemp, readdir, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {createServer} from '../../server/src/createServer';
 import {createLogger} from '../../server/src/http/createLogger';
 import {createFileImageStore} from '../../server/src/images/createFileImageStore';
+import {runPendingJobs} from '../../server/src/jobs/jobRunner';
 import type {ServerDependencies} from '../../server/src/ServerDependencies';
 import {
   type Environment,
@@ -61,6 +62,19 @@ export async function startTestServer({
     dependencies,
     pool: dependencies.pool,
     imageDirectory,
+    /** No job runner is started, so jobs run only when a test calls this. */
+    runPendingJobs: () => runPendingJobs(dependencies),
+    /** Returns the sorted ids of the files in the image directory. */
+    async listImageFiles() {
+      const entries = await readdir(imageDirectory, {
+        recursive: true,
+        withFileTypes: true,
+      });
+      return entries
+        .filter(entry => entry.isFile())
+        .map(entry => entry.name)
+        .sort();
+    },
     async close() {
       app.server.closeAllConnections();
       await app.close();

@@ -2,6 +2,9 @@ import type {User} from '@mintgauge/core';
 import type {Queryable} from '../database/pool';
 import type {Transaction} from '../database/transaction';
 
+/** The tables whose rows move to an account at sign-in. Reports and snapshots follow their cards. */
+const MERGED_TABLE_NAMES = ['folders', 'images', 'cards', 'analyses'];
+
 export interface UserRow {
   id: string;
   email: string | null;
@@ -95,4 +98,37 @@ export async function deleteSession(
   await database.query('DELETE FROM sessions WHERE token_hash = $1', [
     tokenHash,
   ]);
+}
+
+export async function findAnonymousUserIdForUpdate(
+  transaction: Transaction,
+  tokenHash: Buffer,
+): Promise<string | null> {
+  const {rows} = await transaction.query<{id: string}>(
+    `SELECT id FROM users JOIN sessions ON user_id = id
+     WHERE token_hash = $1 AND email IS NULL FOR UPDATE OF users`,
+    [tokenHash],
+  );
+  return rows[0]?.id ?? null;
+}
+
+/** Moves one user's records to another, and deletes the first user. `transaction` holds both users' locks. */
+export async function mergeUser(
+  transaction: Transaction,
+  sourceUserId: string,
+  targetUserId: string,
+): Promise<void> {
+  const userIds = [sourceUserId, targetUserId];
+  await transaction.query(
+    `DELETE FROM analyses WHERE user_id = $1
+     AND idempotency_key IN (SELECT idempotency_key FROM analyses WHERE user_id = $2)`,
+    userIds,
+  );
+  for (const tableName of MERGED_TABLE_NAMES) {
+    await transaction.query(
+      `UPDATE ${tableName} SET user_id = $2 WHERE user_id = $1`,
+      userIds,
+    );
+  }
+  await transaction.query('DELETE FROM users WHERE id = $1', [sourceUserId]);
 }

@@ -7,6 +7,7 @@ import type {ApiInstance} from '../http/ApiInstance';
 import type {ServerDependencies} from '../ServerDependencies';
 import {
   linkEmail,
+  registerAccount,
   signInAnonymously,
   signInWithEmail,
   signOut,
@@ -28,7 +29,14 @@ export function registerAuthRoutes(
   app.post(
     '/auth/login',
     {config: {auth: 'public'}, schema: {body: loginRequestSchema, response}},
-    request => signInWithEmail(dependencies, request.body),
+    request =>
+      signInWithEmail(dependencies, request.body, getBearerToken(request)),
+  );
+
+  app.post(
+    '/auth/register',
+    {config: {auth: 'public'}, schema: {body: newCredentialsSchema, response}},
+    request => registerAccount(dependencies, request.body),
   );
 
   app.post(

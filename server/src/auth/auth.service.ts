@@ -9,17 +9,19 @@ import {
 import {hash as hashPassword, verify as verifyPassword} from '@node-rs/argon2';
 import {getErrorCode, UNIQUE_VIOLATION} from '../database/errorCodes';
 import type {Queryable} from '../database/pool';
-import {runInTransaction} from '../database/transaction';
+import {runInTransaction, type Transaction} from '../database/transaction';
 import {saveCreditPeriod} from '../entitlements/entitlements.repository';
 import {ApiError, createUnauthorizedError} from '../http/ApiError';
 import type {Dependencies} from '../ServerDependencies';
 import {
   deleteSession,
+  findAnonymousUserIdForUpdate,
   findSessionUserId,
   findUserByEmail,
   insertAnonymousUser,
   insertSession,
   mapUserRow,
+  mergeUser,
   updateCredentials,
   type UserRow,
 } from './auth.repository';
@@ -65,60 +67,23 @@ export async function authenticateToken(
   return userId;
 }
 
-export function signInAnonymously({
-  pool,
-  clock,
-}: Dependencies<'pool' | 'clock'>): Promise<Session> {
-  const now = clock.getNow();
-  return runInTransaction(pool, async transaction => {
-    const user = await insertAnonymousUser(transaction, now);
-    await saveCreditPeriod(transaction, user.id, openCreditPeriod('free', now));
-    return openSession(transaction, user, now);
-  });
+async function createUser(
+  transaction: Transaction,
+  now: Date,
+): Promise<UserRow> {
+  const user = await insertAnonymousUser(transaction, now);
+  await saveCreditPeriod(transaction, user.id, openCreditPeriod('free', now));
+  return user;
 }
 
-export async function signInWithEmail(
-  {pool, clock}: Dependencies<'pool' | 'clock'>,
-  {email, password}: Credentials,
-): Promise<Session> {
-  const user = await findUserByEmail(pool, email);
-  if (!(await isPasswordCorrect(user, password)) || user === null) {
-    throw new ApiError(
-      401,
-      'invalid_credentials',
-      "That e-mail address and password don't match.",
-    );
-  }
-  return openSession(pool, user, clock.getNow());
-}
-
-/** Gives an anonymous user credentials. A repeat with the same credentials succeeds, since a reply can be lost. */
-export async function linkEmail(
-  {pool}: Dependencies<'pool'>,
+async function assignCredentials(
+  transaction: Transaction,
   userId: string,
-  {email, password}: Credentials,
-): Promise<User> {
-  const passwordHash = await hashPassword(password);
+  email: string,
+  passwordHash: string,
+): Promise<UserRow> {
   try {
-    return await runInUserTransaction(
-      pool,
-      userId,
-      async (transaction, user) => {
-        if (user.email === null) {
-          return mapUserRow(
-            await updateCredentials(transaction, userId, email, passwordHash),
-          );
-        }
-        if (user.email === email && (await isPasswordCorrect(user, password))) {
-          return mapUserRow(user);
-        }
-        throw new ApiError(
-          409,
-          'already_linked',
-          'This account already has an e-mail address.',
-        );
-      },
-    );
+    return await updateCredentials(transaction, userId, email, passwordHash);
   } catch (error) {
     if (getErrorCode(error) === UNIQUE_VIOLATION) {
       throw new ApiError(
@@ -129,6 +94,83 @@ export async function linkEmail(
     }
     throw error;
   }
+}
+
+export function signInAnonymously({
+  pool,
+  clock,
+}: Dependencies<'pool' | 'clock'>): Promise<Session> {
+  const now = clock.getNow();
+  return runInTransaction(pool, async transaction =>
+    openSession(transaction, await createUser(transaction, now), now),
+  );
+}
+
+export async function registerAccount(
+  {pool, clock}: Dependencies<'pool' | 'clock'>,
+  {email, password}: Credentials,
+): Promise<Session> {
+  const passwordHash = await hashPassword(password);
+  const now = clock.getNow();
+  return runInTransaction(pool, async transaction => {
+    const {id} = await createUser(transaction, now);
+    return openSession(
+      transaction,
+      await assignCredentials(transaction, id, email, passwordHash),
+      now,
+    );
+  });
+}
+
+/** Opens a session. If `currentToken` is an anonymous user's, everything that user owns moves to the account. */
+export async function signInWithEmail(
+  {pool, clock}: Dependencies<'pool' | 'clock'>,
+  {email, password}: Credentials,
+  currentToken: string,
+): Promise<Session> {
+  const user = await findUserByEmail(pool, email);
+  if (!(await isPasswordCorrect(user, password)) || user === null) {
+    throw new ApiError(
+      401,
+      'invalid_credentials',
+      "That e-mail address and password don't match.",
+    );
+  }
+  // An account is always locked before an anonymous user, so two sign-ins cannot deadlock.
+  return runInUserTransaction(pool, user.id, async transaction => {
+    const anonymousUserId = await findAnonymousUserIdForUpdate(
+      transaction,
+      hashToken(currentToken),
+    );
+    if (anonymousUserId !== null) {
+      await mergeUser(transaction, anonymousUserId, user.id);
+    }
+    return openSession(transaction, user, clock.getNow());
+  });
+}
+
+/** Gives an anonymous user credentials. A repeat with the same credentials succeeds, since a reply can be lost. */
+export async function linkEmail(
+  {pool}: Dependencies<'pool'>,
+  userId: string,
+  {email, password}: Credentials,
+): Promise<User> {
+  const passwordHash = await hashPassword(password);
+  return runInUserTransaction(pool, userId, async (transaction, user) => {
+    if (user.email === null) {
+      return mapUserRow(
+        await assignCredentials(transaction, userId, email, passwordHash),
+      );
+    }
+    if (user.email === email && (await isPasswordCorrect(user, password))) {
+      return mapUserRow(user);
+    }
+    throw new ApiError(
+      409,
+      'already_linked',
+      'This account already has an e-mail address.',
+    );
+  });
 }
 
 export function signOut(database: Queryable, token: string): Promise<void> {

@@ -120,3 +120,55 @@ test('signing out revokes only that session', async () => {
     200,
   );
 });
+
+test('registering creates a free account, once per address', async () => {
+  const credentials = createCredentials();
+  const {body} = await guest.sendRequest('POST', '/auth/register', credentials);
+  expect(body.user).toMatchObject({
+    email: credentials.email,
+    isAnonymous: false,
+  });
+  expect(await getSessionStatus(new TestClient(server.url, body.token))).toBe(
+    200,
+  );
+  expect(
+    (await guest.sendRequest('POST', '/auth/register', credentials)).body.error
+      .code,
+  ).toBe('email_taken');
+});
+
+test("signing in moves an anonymous user's records, but not another account's", async () => {
+  const [account, otherAccount, anonymous] = await Promise.all(
+    [1, 2, 3].map(() => createTestUser(server)),
+  );
+  const credentials = createCredentials();
+  await linkEmail(account, credentials);
+  await linkEmail(otherAccount, createCredentials());
+  const otherScan = await otherAccount.scanCard();
+  const {card, report} = await anonymous.scanCard('grade', {
+    idempotencyKey: 'job',
+  });
+  await anonymous.sendRequest('POST', '/folders', {name: 'Rookies'});
+  await anonymous.sendRequest('GET', `/cards/${card.id}/price`);
+
+  await anonymous.sendRequest('POST', '/auth/login', credentials);
+  await otherAccount.sendRequest('POST', '/auth/login', credentials);
+  await server.runPendingJobs();
+
+  const repeat = await account.scanCard('grade', {idempotencyKey: 'job'});
+  expect(repeat).toMatchObject({
+    card: {id: card.id, userId: account.userId, estimatedValue: 145},
+    report: {id: report.id},
+  });
+  expect(
+    (await account.sendRequest('GET', `/images/${card.frontImageId}`)).status,
+  ).toBe(200);
+  expect(
+    (await account.sendRequest('GET', '/folders')).body.folders,
+  ).toHaveLength(1);
+  expect(await getSessionStatus(anonymous)).toBe(401);
+  expect(
+    (await otherAccount.sendRequest('GET', `/cards/${otherScan.card.id}`))
+      .status,
+  ).toBe(200);
+});

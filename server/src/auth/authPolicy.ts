@@ -1,5 +1,4 @@
 import type {FastifyRequest} from 'fastify';
-import {createUnauthorizedError} from '../http/ApiError';
 import type {ApiInstance} from '../http/ApiInstance';
 import type {Dependencies} from '../ServerDependencies';
 import {authenticateToken} from './auth.service';
@@ -15,12 +14,9 @@ declare module 'fastify' {
   }
 }
 
+/** Returns the bearer token, or an empty string, which matches no session. */
 export function getBearerToken(request: FastifyRequest): string {
-  const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
-  if (token === undefined) {
-    throw createUnauthorizedError();
-  }
-  return token;
+  return request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1] ?? '';
 }
 
 /** Authenticates requests before their body is read, and refuses to register a route with no `config.auth`. */

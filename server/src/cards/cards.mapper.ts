@@ -6,6 +6,7 @@ import {
   type Slab,
 } from '@mintgauge/core';
 import type {ImageUrlSigner} from '../images/signedUrls';
+import type {MarketQuery} from '../prices/MarketSource';
 
 export interface CardRow {
   id: string;
@@ -38,6 +39,12 @@ export interface CardRow {
   created_at: Date;
   updated_at: Date;
 }
+
+export const IMAGE_COLUMNS = [
+  'front_image_id',
+  'back_image_id',
+  'thumbnail_image_id',
+] as const;
 
 function mapAmount(amountCents: number | null): number | null {
   return amountCents === null ? null : convertFromCents(amountCents);
@@ -94,5 +101,13 @@ export function mapCardRow(row: CardRow, signImageUrl: ImageUrlSigner): Card {
     savedAt: row.saved_at?.toISOString() ?? null,
     createdAt: row.created_at.toISOString(),
     updatedAt: row.updated_at.toISOString(),
+  };
+}
+
+/** Returns the fields of a card that determine its price. */
+export function mapMarketQuery(row: CardRow): MarketQuery {
+  return {
+    ...mapCardIdentity(row),
+    slab: row.slab && {company: row.slab.company, grade: row.slab.grade},
   };
 }

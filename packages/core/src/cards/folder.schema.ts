@@ -15,3 +15,5 @@ export const folderSchema = z.object({
   sortIndex: z.int(),
 });
 export type Folder = z.infer<typeof folderSchema>;
+
+export const folderListSchema = z.object({folders: z.array(folderSchema)});

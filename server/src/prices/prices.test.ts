@@ -1,0 +1,137 @@
+import {DAY_MS, MESSAGES} from '@mintgauge/core';
+import {afterAll, beforeEach, expect, onTestFinished, test} from 'vitest';
+import {countUserRows} from '../../../test/support/databaseAssertions';
+import {buildListings} from '../../../test/support/factories';
+import {startTestServer} from '../../../test/support/startTestServer';
+import {createTestUser} from '../../../test/support/TestClient';
+
+const server = await startTestServer();
+const {marketSource} = server;
+let user;
+let cardPath;
+beforeEach(async () => {
+  marketSource.resetState();
+  user = await createTestUser(server);
+  cardPath = `/cards/${(await user.scanCard('grade')).card.id}`;
+});
+afterAll(() => server.close());
+
+const requestPrice = async method =>
+  (await user.sendRequest(method, `${cardPath}/price`)).body;
+const getCard = async () => (await user.sendRequest('GET', cardPath)).body;
+const countSnapshots = () =>
+  countUserRows(server, 'price_snapshots', user.userId);
+
+test('the first read takes a snapshot of ungraded listings, and later reads reuse it', async () => {
+  const price = await requestPrice('GET');
+  expect(price).toMatchObject({
+    status: 'ok',
+    median: 145,
+    low: 100,
+    high: 190,
+    sampleCount: 12,
+    currency: 'USD',
+    source: 'ebay',
+  });
+  expect(price.comparables.map(comparable => comparable.price)).toEqual([
+    140, 150, 100, 190, 110, 180, 120, 170, 130, 160,
+  ]);
+  expect(await requestPrice('GET')).toEqual(price);
+  expect(marketSource.queries).toMatchObject([
+    {subjectName: 'Michael Jordan', slab: null},
+  ]);
+  expect(await getCard()).toMatchObject({
+    estimatedValue: 145,
+    valuedAt: price.takenAt,
+  });
+});
+
+test('concurrent first reads store one snapshot', async () => {
+  const prices = await Promise.all([1, 2, 3, 4].map(() => requestPrice('GET')));
+  expect(prices.map(({median}) => median)).toEqual([145, 145, 145, 145]);
+  expect(await countSnapshots()).toBe(1);
+});
+
+test("a refresh adds a snapshot from the listings in the card's currency", async () => {
+  await requestPrice('GET');
+  marketSource.enqueueOutcomes([
+    ...buildListings([1010, 2020, 3030]),
+    {...buildListings([900000])[0], currency: 'JPY'},
+  ]);
+  await requestPrice('POST');
+  expect(await requestPrice('GET')).toMatchObject({
+    median: 20.2,
+    sampleCount: 3,
+  });
+  expect((await getCard()).estimatedValue).toBe(20.2);
+  expect(await countSnapshots()).toBe(2);
+});
+
+test.each([
+  ['insufficient_data', buildListings([100, 200])],
+  ['unavailable', new Error('timeout')],
+])(
+  'a refresh that ends in %s keeps the earlier value and its date',
+  async (status, outcome) => {
+    const {takenAt} = await requestPrice('GET');
+    server.clock.advanceTime(DAY_MS);
+    marketSource.enqueueOutcomes(outcome);
+    expect(await requestPrice('POST')).toEqual({status});
+    expect(await getCard()).toMatchObject({
+      estimatedValue: 145,
+      valuedAt: takenAt,
+    });
+    expect(await countSnapshots()).toBe(1);
+  },
+);
+
+test('reading searches again at once after a failure, but only later after too few listings', async () => {
+  marketSource.enqueueOutcomes(new Error('timeout'), []);
+  for (const status of [
+    'unavailable',
+    'insufficient_data',
+    'insufficient_data',
+  ]) {
+    expect(await requestPrice('GET')).toEqual({status});
+  }
+  server.clock.advanceTime(DAY_MS);
+  expect((await requestPrice('GET')).status).toBe('ok');
+});
+
+test.each([
+  {subjectName: 'Larry Bird'},
+  {slab: {company: 'PSA', grade: 9, certificateNumber: null}},
+])('the correction %o supersedes earlier snapshots', async patch => {
+  await requestPrice('GET');
+  expect((await user.sendRequest('PATCH', cardPath, patch)).body).toMatchObject(
+    {estimatedValue: null, valuedAt: null},
+  );
+  marketSource.enqueueOutcomes(buildListings([100, 200, 300]));
+  expect((await requestPrice('GET')).median).toBe(2);
+  expect(await countSnapshots()).toBe(2);
+});
+
+test('a correction during the search discards the listings of the old identity', async () => {
+  marketSource.enqueueOutcomes(async () => {
+    await user.sendRequest('PATCH', cardPath, {subjectName: 'Larry Bird'});
+    return buildListings([100, 200, 300]);
+  });
+  expect((await requestPrice('GET')).median).toBe(145);
+  expect(marketSource.queries[1].subjectName).toBe('Larry Bird');
+});
+
+test('an unknown card is not searched for', async () => {
+  await user.sendRequest('PATCH', cardPath, {
+    subjectName: MESSAGES.unknownCard,
+  });
+  expect(await requestPrice('GET')).toEqual({status: 'insufficient_data'});
+  expect(marketSource.queries).toEqual([]);
+});
+
+test('prices are unavailable without a market source', async () => {
+  const bareServer = await startTestServer({marketSource: null});
+  onTestFinished(() => bareServer.close());
+  user = await createTestUser(bareServer);
+  cardPath = `/cards/${(await user.scanCard()).card.id}`;
+  expect(await requestPrice('GET')).toEqual({status: 'unavailable'});
+});

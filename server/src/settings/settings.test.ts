@@ -1,0 +1,26 @@
+import {expect, test} from 'vitest';
+import {parseSettings} from './settings';
+
+test('treats an empty variable as unset', () => {
+  const settings = parseSettings({
+    DATABASE_URL: 'postgres://localhost/mintgauge',
+    IMAGE_DIRECTORY: 'images',
+    URL_SIGNING_SECRET: 'x'.repeat(32),
+    PORT: '',
+    SMTP_URL: '',
+  });
+  expect(settings).toMatchObject({HOST: '127.0.0.1', PORT: 3000});
+});
+
+test('names each bad setting on one line, without its value', () => {
+  expect(() =>
+    parseSettings({
+      PORT: '70000',
+      IMAGE_DIRECTORY: 'images',
+      URL_SIGNING_SECRET: 'short',
+      SMTP_URL: 'smtp://localhost',
+    }),
+  ).toThrow(
+    /^Invalid settings: DATABASE_URL must be a URL .*; PORT must be a port from 0 to 65535; URL_SIGNING_SECRET must be a random string of at least 16 characters; SUPPORT_EMAIL is required when SMTP_URL is set\.$/,
+  );
+});
