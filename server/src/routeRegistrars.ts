@@ -9,6 +9,7 @@ import {registerImageRoutes} from './images/images.routes';
 import {registerPriceRoutes} from './prices/prices.routes';
 import {registerReportRoutes} from './reports/reports.routes';
 import type {ServerDependencies} from './ServerDependencies';
+import {registerSyncRoutes} from './sync/sync.routes';
 
 type RouteRegistrar = (
   app: ApiInstance,
@@ -26,4 +27,5 @@ export const ROUTE_REGISTRARS: readonly RouteRegistrar[] = [
   registerImageRoutes,
   registerPriceRoutes,
   registerReportRoutes,
+  registerSyncRoutes,
 ];
