@@ -10,7 +10,7 @@ import {measureCentering} from '../centering';
 import {detectCard, type LocatedSide} from '../detection';
 import {rotateOutline} from '../geometry';
 import {readCardSide, type SideReading} from '../identity';
-import {type CardImage, decodePhoto} from '../image';
+import {type CardImage, type CardOutline, decodePhoto} from '../image';
 import {
   computePhotoFingerprint,
   findRejectionReason,
@@ -47,6 +47,19 @@ export interface AnalyzedSide {
 }
 
 export type SideResult = AnalyzedSide | AnalysisRefusal;
+
+/** Turns a side upright by its text. A portrait back with sideways text stays portrait, as graders state its centering. */
+function orientOutline(
+  outline: CardOutline,
+  side: CardSide,
+  {quarterTurns}: SideReading,
+): CardOutline {
+  const isSidewaysBack =
+    side === 'back' &&
+    outline.heightMm > outline.widthMm &&
+    quarterTurns % 2 === 1;
+  return isSidewaysBack ? outline : rotateOutline(outline, quarterTurns);
+}
 
 function describeGeometry(
   {width, height, marginPixels}: CardImage,
@@ -96,7 +109,7 @@ export async function analyzeSide({
   const reading = await readCardSide(photo, detection, side);
   const cardImage = createReportImage(
     photo,
-    rotateOutline(detection.outline, reading.quarterTurns),
+    orientOutline(detection.outline, side, reading),
     kind,
   );
   const locatedSide: LocatedSide = {side, photo, detection, cardImage};
