@@ -18,6 +18,19 @@ import type {ServerDependencies} from './ServerDependencies';
 /** Allows two photos of the maximum size to arrive at 1 Mbit/s. */
 const REQUEST_TIMEOUT_MS = 10 * MINUTE_MS;
 
+/** A keep-alive connection that was busy when closing began would otherwise delay shutdown until its idle timeout. */
+function endConnectionsWhileClosing(app: ApiInstance): void {
+  let isClosing = false;
+  app.addHook('preClose', async () => {
+    isClosing = true;
+  });
+  app.addHook('onSend', async (_request, reply) => {
+    if (isClosing) {
+      reply.header('connection', 'close');
+    }
+  });
+}
+
 /** Returns the API, not yet listening. The caller keeps ownership of the dependencies. */
 export async function createServer(
   dependencies: ServerDependencies,
@@ -42,6 +55,7 @@ export async function createServer(
   app.addHook('onRequest', async (request, reply) => {
     reply.headers({'x-request-id': request.id, 'cache-control': 'no-store'});
   });
+  endConnectionsWhileClosing(app);
   enforceAuthPolicy(app, dependencies);
 
   for (const registerRoutes of ROUTE_REGISTRARS) {

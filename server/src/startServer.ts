@@ -1,0 +1,110 @@
+import {systemClock} from '@mintgauge/core';
+import {createWorkerPoolAnalyzer} from './analyzer/createWorkerPoolAnalyzer';
+import {createServer} from './createServer';
+import {getErrorCode} from './database/errorCodes';
+import {explainDatabaseError} from './database/explainDatabaseError';
+import {createPool} from './database/pool';
+import {runMigrations} from './database/runMigrations';
+import type {ApiInstance} from './http/ApiInstance';
+import {createLogger} from './http/createLogger';
+import {createFileImageStore} from './images/createFileImageStore';
+import {startJobRunner} from './jobs/jobRunner';
+import {createSmtpMailer} from './mail/createSmtpMailer';
+import type {Dependencies, ServerDependencies} from './ServerDependencies';
+import {type Settings, StartupError} from './settings/settings';
+
+export interface RunningServer {
+  url: string;
+  dependencies: ServerDependencies;
+  /** Finishes the requests and jobs in progress, then stops the analyzer and the pool. */
+  close(): Promise<void>;
+}
+
+/** Parts that replace those that the settings configure. */
+export type ServerOverrides = Partial<
+  Omit<ServerDependencies, 'settings' | 'pool'>
+>;
+
+function createExternalServices(
+  settings: Settings,
+): Dependencies<'imageStore' | 'mailer' | 'marketSource' | 'receiptVerifier'> {
+  const {SMTP_URL, SUPPORT_EMAIL} = settings;
+  return {
+    imageStore: createFileImageStore(settings.IMAGE_DIRECTORY),
+    mailer:
+      SMTP_URL && SUPPORT_EMAIL
+        ? createSmtpMailer(SMTP_URL, SUPPORT_EMAIL)
+        : null,
+    marketSource: null,
+    receiptVerifier: null,
+  };
+}
+
+async function startListening(
+  app: ApiInstance,
+  {HOST, PORT}: Settings,
+): Promise<string> {
+  try {
+    return await app.listen({host: HOST, port: PORT});
+  } catch (cause) {
+    throw getErrorCode(cause) === 'EADDRINUSE'
+      ? new StartupError(
+          `Port ${PORT} is in use. Stop the program that uses it, or set PORT to a free port.`,
+          {cause},
+        )
+      : cause;
+  }
+}
+
+/** Migrates the database, then starts the analyzer, the API and the job runner. A failure stops what had started. */
+export async function startServer(
+  settings: Settings,
+  overrides: ServerOverrides = {},
+): Promise<RunningServer> {
+  const logger = overrides.logger ?? createLogger(settings.LOG_LEVEL);
+  const pool = createPool(settings.DATABASE_URL, {
+    size: settings.DATABASE_POOL_SIZE,
+    onConnectionError: error =>
+      logger.warn({err: error}, 'Database connection lost'),
+  });
+  const closeSteps: (() => PromiseLike<unknown>)[] = [() => pool.end()];
+  async function close(): Promise<void> {
+    for (const closeStep of closeSteps.splice(0).reverse()) {
+      await closeStep();
+    }
+  }
+
+  try {
+    await pool.query('SELECT 1').catch(error => {
+      throw explainDatabaseError(error, settings.DATABASE_URL);
+    });
+    const analyzer =
+      overrides.analyzer ??
+      createWorkerPoolAnalyzer({
+        workerCount: settings.ANALYZER_WORKER_COUNT,
+        pool,
+      });
+    closeSteps.push(() => analyzer.close());
+    await runMigrations(pool);
+
+    const dependencies = {
+      settings,
+      logger,
+      pool,
+      analyzer,
+      clock: systemClock,
+      ...createExternalServices(settings),
+      ...overrides,
+    };
+    const app = await createServer(dependencies);
+    closeSteps.push(() => app.close());
+    const url = await startListening(app, settings);
+    const jobRunner = await startJobRunner(dependencies);
+    closeSteps.push(() => jobRunner.stop());
+    await analyzer.waitUntilReady();
+    return {url, dependencies, close};
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}
