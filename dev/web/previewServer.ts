@@ -1,3 +1,4 @@
+import type {AddressInfo} from 'node:net';
 import {fileURLToPath} from 'node:url';
 import {
   build,
@@ -5,9 +6,12 @@ import {
   createServer,
   type InlineConfig,
   preview,
+  type PreviewServer,
+  type ViteDevServer,
 } from 'vite';
 
 export interface PreviewOptions {
+  /** Zero selects a free port. */
   port: number;
   /** Origin of the API, such as "http://127.0.0.1:3000". */
   apiUrl: string;
@@ -75,6 +79,11 @@ function createServerOptions({
   };
 }
 
+function wrapServer(server: ViteDevServer | PreviewServer): RunningPreview {
+  const {port} = server.httpServer!.address() as AddressInfo;
+  return {url: `http://${HOST}:${port}`, close: () => server.close()};
+}
+
 /** Serves the app from source, and reloads the page when a file changes. */
 export async function startPreview(
   options: PreviewOptions,
@@ -88,7 +97,7 @@ export async function startPreview(
     },
   });
   await server.listen();
-  return {url: `http://${HOST}:${options.port}`, close: () => server.close()};
+  return wrapServer(server);
 }
 
 export async function buildPreview(outputDirectory: string): Promise<void> {
@@ -115,5 +124,5 @@ export async function serveBuiltPreview(
     build: {outDir: outputDirectory},
     preview: createServerOptions(options),
   });
-  return {url: `http://${HOST}:${options.port}`, close: () => server.close()};
+  return wrapServer(server);
 }

@@ -1,0 +1,3 @@
+export * from './appActions';
+export * from './fixtures';
+export * from './screenshots';
