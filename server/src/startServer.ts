@@ -99,8 +99,7 @@ export async function startServer(
     const app = await createServer(dependencies);
     closeSteps.push(() => app.close());
     const url = await startListening(app, settings);
-    const jobRunner = await startJobRunner(dependencies);
-    closeSteps.push(() => jobRunner.stop());
+    closeSteps.push(startJobRunner(dependencies));
     await analyzer.waitUntilReady();
     return {url, dependencies, close};
   } catch (error) {

@@ -1,4 +1,5 @@
 import {afterEach, beforeEach, expect, test, vi} from 'vitest';
+import {cutConnectionOnce} from '../../../test/support/cutConnectionOnce';
 import {
   countUserRows,
   expectConsistentImages,
@@ -16,17 +17,6 @@ beforeEach(async () => {
 });
 afterEach(() => server.close());
 
-/** Makes PostgreSQL end the connection that next performs `event` on the table. */
-function cutConnectionOnce(event, tableName) {
-  return server.pool.query(`
-    CREATE SEQUENCE fault_count;
-    CREATE FUNCTION cut_connection() RETURNS trigger LANGUAGE plpgsql AS $$ BEGIN
-      IF nextval('fault_count') = 1 THEN PERFORM pg_terminate_backend(pg_backend_pid()); END IF;
-      RETURN NULL;
-    END $$;
-    CREATE TRIGGER cut_connection AFTER ${event} ON ${tableName} EXECUTE FUNCTION cut_connection()`);
-}
-
 test.each([
   ['INSERT', 'images'],
   ['UPDATE OF is_pending', 'images'],
@@ -40,7 +30,7 @@ test.each([
       imageIds: await user.uploadPhotoPair(),
       idempotencyKey: 'job',
     };
-    await cutConnectionOnce(event, tableName);
+    await cutConnectionOnce(server.pool, event, tableName);
     expect((await user.requestAnalysis('grade', options)).status).toBe(500);
     const {card, entitlement} = await user.scanCard('grade', options);
     expect(entitlement.gradesUsed).toBe(1);

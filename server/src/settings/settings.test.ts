@@ -24,3 +24,16 @@ test('names each bad setting on one line, without its value', () => {
     /^Invalid settings: DATABASE_URL must be a URL .*; PORT must be a port from 0 to 65535; URL_SIGNING_SECRET must be a random string of at least 16 characters; SUPPORT_EMAIL is required when SMTP_URL is set\.$/,
   );
 });
+
+test.each([
+  ['postgres:///mintgauge', true],
+  ['postgres://ada@/mintgauge?host=/var/run/postgresql', true],
+  ['postgresql://ada:p%23ss@[::1]:5432/mintgauge', true],
+  ['postgres://ada:p#ss@db.example.com/mintgauge', false],
+  ['postgres://ada:pa/ss@db.example.com/mintgauge', false],
+  ['mysql://db.example.com/mintgauge', false],
+])('DATABASE_URL %s is valid: %s', (DATABASE_URL, isValid) => {
+  expect(() => parseSettings({DATABASE_URL})).toThrow(
+    `Invalid settings: ${isValid ? 'IMAGE_DIRECTORY' : 'DATABASE_URL'}`,
+  );
+});

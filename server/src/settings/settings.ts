@@ -3,6 +3,9 @@ import {z} from 'zod';
 
 const MIN_SECRET_LENGTH = 16;
 const MAX_PORT = 65_535;
+/** Unlike the URL class, this accepts the empty host of a socket connection. */
+const DATABASE_URL_PATTERN =
+  /^postgres(ql)?:\/\/([^/?#]*@)?([\w.%-]*|\[[\w:]+\])(:\d+)?([/?][^#]*)?$/;
 
 export const portSchema = z.coerce
   .number(`must be a port from 0 to ${MAX_PORT}`)
@@ -26,9 +29,9 @@ const settingsSchema = z
   .object({
     DATABASE_URL: z
       .string(
-        'must be a URL such as postgres://user:password@host:5432/database',
+        'must be a URL such as postgres://user:password@host:5432/database, with the password percent-encoded',
       )
-      .regex(/^postgres(ql)?:\/\//),
+      .regex(DATABASE_URL_PATTERN),
     // The job runner keeps one connection for notifications.
     DATABASE_POOL_SIZE: createCountSchema(2).optional(),
     HOST: z.string().default('127.0.0.1'),
