@@ -24,7 +24,8 @@ export function CollectionScreen({
 }: TabScreenProps<'Collection'>): ReactElement {
   const {cards, isLoading, error, loadNextPage} = useCollection();
   const {data: totals} = useCollectionTotals();
-  const {isFirstSyncPending, isRefreshing, refresh} = useSync();
+  const {isFirstSyncPending, error: syncError, isRefreshing, refresh} = useSync();
+const loadError = error ?? (isFirstSyncPending ? syncError : null);
 
   const renderContent = (): ReactElement => {
     if (cards.length > 0) {
@@ -50,11 +51,11 @@ export function CollectionScreen({
         />
       );
     }
-    if (error) {
+    if (loadError) {
       return (
         <ErrorState
           title="Couldn't load your collection"
-          message={getErrorMessage(error)}
+          message={getErrorMessage(loadError)}
           onRetry={refresh}
         />
       );
