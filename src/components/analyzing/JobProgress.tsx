@@ -58,7 +58,7 @@ export function JobProgress({job}: {job: PendingJob}): ReactElement {
       : ANALYSIS_STEP_INDEX;
   return (
     <Panel style={styles.panel}>
-      <CardThumbnail uri={useJobPhotoUri(job)} width={PHOTO_WIDTH} />
+      <CardThumbnail uri={useJobPhotoUri(job)} width={PHOTO_WIDTH} isCropped />
       <AppText role="heading" variant="title" align="center">
         {job.kind === 'grade' ? 'Grading your card' : 'Identifying your card'}
       </AppText>

@@ -1,8 +1,9 @@
 import type {AxisLines, CenteringLines} from '@mintgauge/core';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {FIXED_COLORS} from '../../theme';
+import {FIXED_COLORS, SPACING} from '../../theme';
 import {formatLayoutPercentage} from '../../utils/formatters';
+import {AppText} from '../shared';
 
 const LINE_WIDTH = 1;
 const LINES: readonly {name: keyof AxisLines; color: string}[] = [
@@ -52,7 +53,30 @@ export function CenteringOverlay({
   );
 }
 
+const LEGEND_ENTRIES = [
+  {label: 'Card edge', color: FIXED_COLORS.outerLine},
+  {label: 'Inner frame', color: FIXED_COLORS.innerLine},
+];
+
+export function CenteringLegend(): ReactElement {
+  return (
+    <View aria-hidden style={styles.legend}>
+      {LEGEND_ENTRIES.map(({label, color}) => (
+        <View key={label} style={styles.legendEntry}>
+          <View style={[styles.swatch, {backgroundColor: color}]} />
+          <AppText variant="caption" color="onSurfaceVariant">
+            {label}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  legend: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg},
+  legendEntry: {flexDirection: 'row', alignItems: 'center', gap: 6},
+  swatch: {width: 16, height: 3, borderRadius: 2},
   overlay: {...StyleSheet.absoluteFill, pointerEvents: 'none'},
   // The shadow keeps a line visible on a white border.
   line: {

@@ -11,7 +11,7 @@ import {Divider} from 'react-native-paper';
 import {createStyleHook, RADII, SPACING} from '../../theme';
 import {SIDE_LABELS} from '../../utils/sides';
 import {AppText, Notice, Section, Tag} from '../shared';
-import {CenteringOverlay} from './CenteringOverlay';
+import {CenteringLegend, CenteringOverlay} from './CenteringOverlay';
 import {OWNER_ADJUSTED_LABEL} from './GradeOverview';
 import {ReportImagePair} from './ReportImagePair';
 import {useOpenViewer} from './useOpenViewer';
@@ -29,8 +29,8 @@ function SideRatios({
 }: SideRatiosProps): ReactElement {
   const styles = useStyles();
   const axes = [
-    {label: 'Left-right', ratio: leftRight},
-    {label: 'Top-bottom', ratio: topBottom},
+    {label: 'left-right', ratio: leftRight},
+    {label: 'top-bottom', ratio: topBottom},
   ];
   return (
     <View style={styles.sideRatios}>
@@ -40,13 +40,13 @@ function SideRatios({
           key={label}
           accessible
           role="group"
-          aria-label={`${SIDE_LABELS[side]} ${label.toLowerCase()}: ${ratio ?? MESSAGES.notMeasurable}`}
+          aria-label={`${SIDE_LABELS[side]} ${label}: ${ratio ?? MESSAGES.notMeasurable}`}
           style={styles.ratio}>
+          <AppText variant="strong" style={styles.ratioValue}>
+            {ratio ?? MESSAGES.notMeasurable}
+          </AppText>
           <AppText variant="caption" color="onSurfaceVariant">
             {label}
-          </AppText>
-          <AppText variant={ratio ? 'strong' : 'label'}>
-            {ratio ?? MESSAGES.notMeasurable}
           </AppText>
         </View>
       ))}
@@ -108,6 +108,7 @@ export function CenteringSection({
           <Tag tone="warning" label={OWNER_ADJUSTED_LABEL} />
         )
       }>
+      {report.centeringScore !== null && <CenteringLegend />}
       <ReportImagePair
         report={report}
         overlayName="centering lines"
@@ -139,11 +140,10 @@ const useStyles = createStyleHook(({colors}) => ({
   ratio: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.xs,
-    paddingRight: SPACING.xs,
+    alignItems: 'baseline',
+    columnGap: 6,
   },
+  ratioValue: {fontVariant: ['tabular-nums']},
   limits: {flexDirection: 'row', gap: SPACING.sm},
   limit: {
     flex: 1,

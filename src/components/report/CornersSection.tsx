@@ -6,13 +6,12 @@ import {
   type GradeReport,
 } from '@mintgauge/core';
 import type {ReactElement} from 'react';
-import {Image, View} from 'react-native';
-import {useImageUri} from '../../hooks/useImageUri';
-import {createStyleHook, RADII, SPACING} from '../../theme';
-import {formatLayoutPercentage} from '../../utils/formatters';
+import {StyleSheet, View} from 'react-native';
+import {SPACING} from '../../theme';
 import {CARD_SIDES, getSideImageId, SIDE_LABELS} from '../../utils/sides';
 import {AppText, GradeBadge, Section, Touchable} from '../shared';
-import {getCornerRegion} from './cornerRegion';
+import {CloseUp} from './CloseUp';
+import {getCornerRegion} from './closeUpRegions';
 import {useOpenViewer} from './useOpenViewer';
 
 interface CornerCloseUpProps {
@@ -26,34 +25,18 @@ function CornerCloseUp({
   side,
   corner,
 }: CornerCloseUpProps): ReactElement | null {
-  const styles = useStyles();
   const openViewer = useOpenViewer(report);
-  const uri = useImageUri(getSideImageId(report, side));
   const geometry = report.geometry[side];
   if (geometry === null) {
     return null;
   }
   const region = getCornerRegion(geometry, side, corner);
-  const imageBounds = {
-    left: formatLayoutPercentage(-region.x / region.width),
-    top: formatLayoutPercentage(-region.y / region.height),
-    width: formatLayoutPercentage(1 / region.width),
-    height: formatLayoutPercentage(1 / region.height),
-  };
   return (
     <Touchable
       aria-label={`Zoom to the ${CORNER_LABELS[corner].toLowerCase()} corner, ${side}`}
       onPress={() => openViewer({side, region})}
       style={styles.closeUp}>
-      <View style={styles.crop}>
-        {uri && (
-          <Image
-            source={{uri}}
-            resizeMode="stretch"
-            style={[styles.image, imageBounds]}
-          />
-        )}
-      </View>
+      <CloseUp imageId={getSideImageId(report, side)} region={region} />
       <AppText variant="caption" color="onSurfaceVariant" align="center">
         {SIDE_LABELS[side]}
       </AppText>
@@ -62,7 +45,6 @@ function CornerCloseUp({
 }
 
 export function CornersSection({report}: {report: GradeReport}): ReactElement {
-  const styles = useStyles();
   return (
     <Section title="Corners">
       <View style={styles.grid}>
@@ -99,7 +81,7 @@ export function CornersSection({report}: {report: GradeReport}): ReactElement {
   );
 }
 
-const useStyles = createStyleHook(({colors}) => ({
+const styles = StyleSheet.create({
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -111,11 +93,4 @@ const useStyles = createStyleHook(({colors}) => ({
   cornerName: {flex: 1},
   closeUps: {flexDirection: 'row', gap: SPACING.xs},
   closeUp: {flex: 1, gap: 2},
-  crop: {
-    aspectRatio: 1,
-    borderRadius: RADII.badge,
-    backgroundColor: colors.surfaceVariant,
-    overflow: 'hidden',
-  },
-  image: {position: 'absolute'},
-}));
+});

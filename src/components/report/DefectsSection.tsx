@@ -1,15 +1,11 @@
-import type {Defect, GradeReport} from '@mintgauge/core';
+import type {GradeReport} from '@mintgauge/core';
 import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {createStyleHook, SPACING} from '../../theme';
-import {
-  AppButton,
-  AppIcon,
-  AppText,
-  Notice,
-  Section,
-  Touchable,
-} from '../shared';
+import {getSideImageId} from '../../utils/sides';
+import {AppButton, AppIcon, AppText, Section, Touchable} from '../shared';
+import {CloseUp} from './CloseUp';
+import {getDefectRegion} from './closeUpRegions';
 import {DefectNumber, DefectOverlay} from './DefectOverlay';
 import {describeDefect} from './defectText';
 import {ReportImagePair} from './ReportImagePair';
@@ -18,17 +14,19 @@ import {useOpenViewer} from './useOpenViewer';
 const COLLAPSED_ROW_COUNT = 5;
 
 interface DefectRowProps {
-  defect: Defect;
+  report: GradeReport;
   defectIndex: number;
   onPress: () => void;
 }
 
 function DefectRow({
-  defect,
+  report,
   defectIndex,
   onPress,
 }: DefectRowProps): ReactElement {
   const styles = useStyles();
+  const defect = report.defects[defectIndex];
+  const geometry = report.geometry[defect.side];
   const {title, detail} = describeDefect(defect);
   return (
     <Touchable
@@ -42,7 +40,14 @@ function DefectRow({
           {detail}
         </AppText>
       </View>
-      <AppIcon name="magnify-plus-outline" size={20} color="primary" />
+      {geometry && (
+        <CloseUp
+          imageId={getSideImageId(report, defect.side)}
+          region={getDefectRegion(geometry, defect.boundingBox)}
+          style={styles.closeUp}
+        />
+      )}
+      <AppIcon name="chevron-right" size={20} />
     </Touchable>
   );
 }
@@ -54,10 +59,9 @@ export function DefectsSection({report}: {report: GradeReport}): ReactElement {
   if (defects.length === 0) {
     return (
       <Section title="Defects">
-        <Notice
-          icon="magnify"
-          message="No single defect stands out in these photos."
-        />
+        <AppText variant="secondary" color="onSurfaceVariant">
+          No single defect stands out in these photos.
+        </AppText>
       </Section>
     );
   }
@@ -81,10 +85,10 @@ export function DefectsSection({report}: {report: GradeReport}): ReactElement {
         onPress={side => openViewer({side, overlay: 'defects'})}
       />
       <View>
-        {listedDefects.map((defect, defectIndex) => (
+        {listedDefects.map((_defect, defectIndex) => (
           <DefectRow
             key={defectIndex}
-            defect={defect}
+            report={report}
             defectIndex={defectIndex}
             onPress={() => openDefect(defectIndex)}
           />
@@ -111,4 +115,5 @@ const useStyles = createStyleHook(({colors}) => ({
     borderTopColor: colors.divider,
   },
   rowText: {flex: 1},
+  closeUp: {width: 48, marginRight: -SPACING.sm},
 }));

@@ -1,4 +1,5 @@
 import {
+  DEFECT_KIND_ASPECTS,
   DEFECT_KIND_LABELS,
   DEFECT_SEVERITY_LABELS,
   type Defect,
@@ -15,17 +16,21 @@ function getThirdIndex(start: number, length: number): number {
   return Math.min(2, Math.floor(3 * (start + length / 2)));
 }
 
-/** Returns the defect's name, and its severity and position as seen in that side's image. */
+/** Returns the defect's name, severity and position. A corner has its name from the front, as its score does. */
 export function describeDefect({
   kind,
   severity,
   side,
   boundingBox: {x, y, width, height},
 }: Defect): {title: string; detail: string} {
+  const rowNames = POSITION_NAMES[getThirdIndex(y, height)];
+  const columnIndex = getThirdIndex(x, width);
   const position =
-    POSITION_NAMES[getThirdIndex(y, height)][getThirdIndex(x, width)];
+    side === 'back' && DEFECT_KIND_ASPECTS[kind] === 'corners'
+      ? `Back of the ${rowNames[2 - columnIndex]} corner`
+      : `${SIDE_LABELS[side]}, ${rowNames[columnIndex]}`;
   return {
     title: DEFECT_KIND_LABELS[kind],
-    detail: `${DEFECT_SEVERITY_LABELS[severity]} · ${SIDE_LABELS[side]}, ${position}`,
+    detail: `${DEFECT_SEVERITY_LABELS[severity]} · ${position}`,
   };
 }

@@ -65,6 +65,8 @@ const useStyles = createStyleHook(({colors}) => ({
     width: '100%',
     maxWidth: MAX_DIALOG_WIDTH,
     maxHeight: '100%',
+    borderWidth: 1,
+    borderColor: colors.outlineVariant,
     borderRadius: RADII.dialog,
     backgroundColor: colors.surface,
   },

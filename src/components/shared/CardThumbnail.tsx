@@ -9,19 +9,26 @@ interface CardThumbnailProps {
   /** Null shows a placeholder. */
   uri: string | null;
   width?: number;
+  /** Crops the image to the frame, which suits a photo with a margin around the card. */
+  isCropped?: boolean;
 }
 
 /** A decorative, card-shaped image. A landscape card is shown whole. */
 export function CardThumbnail({
   uri,
   width = ROW_THUMBNAIL_WIDTH,
+  isCropped = false,
 }: CardThumbnailProps): ReactElement {
   const styles = useStyles();
   const size = {width, height: Math.round(width / CARD_ASPECT_RATIO)};
   return (
     <View aria-hidden style={[styles.frame, size]}>
       {uri ? (
-        <Image source={{uri}} resizeMode="contain" style={size} />
+        <Image
+          source={{uri}}
+          resizeMode={isCropped ? 'cover' : 'contain'}
+          style={size}
+        />
       ) : (
         <AppIcon name="cards-outline" />
       )}

@@ -34,7 +34,11 @@ export function EmptyState({
         <AppIcon name={icon} size={48} color={tone} />
       </View>
       <View aria-live="polite" style={styles.text}>
-        <AppText role="heading" variant="title" align="center">
+        <AppText
+          role="heading"
+          variant="title"
+          align="center"
+          style={styles.title}>
           {title}
         </AppText>
         {message ? (
@@ -56,7 +60,7 @@ const useStyles = createStyleHook(({colors}) => ({
     alignSelf: 'center',
     justifyContent: 'center',
     gap: SPACING.xl,
-    padding: SPACING.xxl,
+    paddingHorizontal: SPACING.xxl,
   },
   ring: {
     width: RING_SIZE,
@@ -69,6 +73,7 @@ const useStyles = createStyleHook(({colors}) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  title: {maxWidth: 272, alignSelf: 'center'},
   text: {gap: SPACING.sm},
   actions: {gap: SPACING.sm},
 }));

@@ -207,6 +207,7 @@ const styles = StyleSheet.create({
   layer: {position: 'absolute'},
   zoomButtons: {
     position: 'absolute',
+    flexDirection: 'row-reverse',
     right: SPACING.md,
     bottom: SPACING.md,
     gap: SPACING.sm,

@@ -24,8 +24,13 @@ export function CollectionScreen({
 }: TabScreenProps<'Collection'>): ReactElement {
   const {cards, isLoading, error, loadNextPage} = useCollection();
   const {data: totals} = useCollectionTotals();
-  const {isFirstSyncPending, error: syncError, isRefreshing, refresh} = useSync();
-const loadError = error ?? (isFirstSyncPending ? syncError : null);
+  const {
+    isFirstSyncPending,
+    error: syncError,
+    isRefreshing,
+    refresh,
+  } = useSync();
+  const loadError = error ?? (isFirstSyncPending ? syncError : null);
 
   const renderContent = (): ReactElement => {
     if (cards.length > 0) {

@@ -53,7 +53,7 @@ export function ScanScreen({navigation}: TabScreenProps<'Scan'>): ReactElement {
         <EmptyState
           icon="line-scan"
           title="Ready to scan"
-          message="Identify and price any card for free. A full grade uses one credit and checks centering, corners, edges and surface."
+          message="Identify and price any card for free. A full grade uses one credit."
         />
       )}
       {!isEmpty && (

@@ -1,5 +1,5 @@
 import {describe, expect, test} from 'vitest';
-import {getCornerRegion} from './cornerRegion';
+import {getCornerRegion, getDefectRegion} from './closeUpRegions';
 
 function createGeometry(
   imageWidthPixels: number,
@@ -51,4 +51,29 @@ test('the region stays inside an image that has no margin', () => {
   );
   expect(region.x + region.width).toBeCloseTo(1);
   expect(region.y).toBe(0);
+});
+
+test('getDefectRegion centres a square on a small defect', () => {
+  const {x, y, width, height} = getDefectRegion(createGeometry(1000, 1400), {
+    x: 0.4,
+    y: 0.5,
+    width: 0.2,
+    height: 0,
+  });
+  expect(width * 1000).toBeCloseTo(height * 1400);
+  expect(width).toBeGreaterThan(0.2);
+  expect([x + width / 2, y + height / 2]).toEqual([
+    expect.closeTo(0.5),
+    expect.closeTo(0.5),
+  ]);
+});
+
+test('getDefectRegion stays inside the image for a defect along a whole edge', () => {
+  const region = getDefectRegion(createGeometry(1000, 1400), {
+    x: 0.95,
+    y: 0,
+    width: 0.05,
+    height: 1,
+  });
+  expect(region).toMatchObject({x: 0, width: 1});
 });

@@ -4,11 +4,14 @@ import type {
   CornerName,
   SideGeometry,
 } from '@mintgauge/core';
+import {clamp} from 'es-toolkit';
 
-/** The side of a close-up over the card's short side: 10 mm on a 63.5 mm card. */
-const REGION_SIZE_RATIO = 0.16;
+/** The side of a close-up over the card's short side: 8 mm on a 63.5 mm card. */
+const REGION_SIZE_RATIO = 0.125;
 /** The share of a close-up outside the card, which shows the corner's silhouette. */
 const OUTSIDE_SHARE = 0.2;
+/** The context added around a defect, over the image's short side: about 3 mm on each side. */
+const DEFECT_PADDING_RATIO = 0.08;
 
 function getRegionStart(
   cardStart: number,
@@ -19,7 +22,7 @@ function getRegionStart(
   const start = isAtStart
     ? cardStart - OUTSIDE_SHARE * regionLength
     : cardStart + cardLength - (1 - OUTSIDE_SHARE) * regionLength;
-  return Math.min(Math.max(start, 0), 1 - regionLength);
+  return clamp(start, 0, 1 - regionLength);
 }
 
 /** Returns the square around a corner in a side's image. `corner` is named from the front, so the back is mirrored. */
@@ -42,6 +45,30 @@ export function getCornerRegion(
   return {
     x: getRegionStart(cardBounds.x, cardBounds.width, width, isLeft),
     y: getRegionStart(cardBounds.y, cardBounds.height, height, isTop),
+    width,
+    height,
+  };
+}
+
+/** Returns a square that is centred on a defect as far as the image allows. */
+export function getDefectRegion(
+  {imageWidthPixels, imageHeightPixels}: SideGeometry,
+  box: BoundingBox,
+): BoundingBox {
+  const shortSidePixels = Math.min(imageWidthPixels, imageHeightPixels);
+  const boxSizePixels = Math.max(
+    box.width * imageWidthPixels,
+    box.height * imageHeightPixels,
+  );
+  const sizePixels = Math.min(
+    boxSizePixels + DEFECT_PADDING_RATIO * shortSidePixels,
+    shortSidePixels,
+  );
+  const width = sizePixels / imageWidthPixels;
+  const height = sizePixels / imageHeightPixels;
+  return {
+    x: clamp(box.x + (box.width - width) / 2, 0, 1 - width),
+    y: clamp(box.y + (box.height - height) / 2, 0, 1 - height),
     width,
     height,
   };

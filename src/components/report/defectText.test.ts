@@ -1,0 +1,21 @@
+import {expect, test} from 'vitest';
+import {describeDefect} from './defectText';
+
+test.each([
+  ['front', 'corner_whitening', 0, 0, 'Light · Front, top left'],
+  ['back', 'corner_whitening', 0, 0, 'Light · Back of the top right corner'],
+  ['back', 'stain', 0, 0, 'Light · Back, top left'],
+  ['front', 'scratch', 0.5, 0.5, 'Light · Front, middle'],
+  ['front', 'edge_chipping', 1, 1, 'Light · Front, bottom right'],
+] as const)(
+  'describes a %s %s at (%d, %d) as "%s"',
+  (side, kind, x, y, expected) => {
+    const {detail} = describeDefect({
+      side,
+      kind,
+      severity: 'minor',
+      boundingBox: {x, y, width: 0, height: 0},
+    });
+    expect(detail).toBe(expected);
+  },
+);
