@@ -110,6 +110,8 @@ export async function buildPreview(outputDirectory: string): Promise<void> {
       minify: false,
       reportCompressedSize: false,
       chunkSizeWarningLimit: Infinity,
+      // "use client" in third-party packages concerns only server rendering.
+      rolldownOptions: {checks: {moduleLevelDirective: false}},
     },
   });
 }

@@ -1,10 +1,18 @@
 import type {ReactElement} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
-import {CaptureControls, SideControl} from '../../components/capture/CaptureControls';
+import {
+  CaptureControls,
+  SideControl,
+} from '../../components/capture/CaptureControls';
 import {CaptureHeader} from '../../components/capture/CaptureHeader';
 import {CardViewfinder} from '../../components/capture/CardViewfinder';
-import {AppButton, AppText, LightStatusBar, Notice} from '../../components/shared';
+import {
+  AppButton,
+  AppText,
+  LightStatusBar,
+  Notice,
+} from '../../components/shared';
 import {useCardCamera} from '../../hooks/capture/useCardCamera';
 import {useCardCapture} from '../../hooks/capture/useCardCapture';
 import type {StackScreenProps} from '../../navigation/routes';
@@ -13,13 +21,19 @@ import {CONTENT_COLUMN, FIXED_COLORS, SPACING} from '../../theme';
 const STEP_TEXTS = {
   front: {
     title: 'Front of card',
-    subtitles: {grade: 'Full grade · Photo 1 of 2', identify: 'Identify & price'},
+    subtitles: {
+      grade: 'Full grade · Photo 1 of 2',
+      identify: 'Identify & price',
+    },
     hint: 'Lay the card flat on a plain surface, away from glare, and fit it to the guide.',
   },
   back: {
     title: 'Back of card',
-    subtitles: {grade: 'Full grade · Photo 2 of 2', identify: 'Identify & price · Optional'},
-    hint: 'Turn the card over, and keep all four corners in view.',
+    subtitles: {
+      grade: 'Full grade · Photo 2 of 2',
+      identify: 'Identify & price · Optional',
+    },
+    hint: 'Turn the card over and fit it to the guide.',
   },
 };
 
@@ -72,8 +86,14 @@ export function CaptureScreen({
         onTakePhoto={() => capture.addCameraPhoto(camera.takePhoto)}
         onOpenLibrary={capture.addLibraryPhotos}>
         {frontPhoto && (
-          <SideControl label="Retake front" isDisabled={isBusy} onPress={capture.discardPhotos}>
-            <Image source={{uri: frontPhoto.uri}} style={StyleSheet.absoluteFill} />
+          <SideControl
+            label="Retake front"
+            isDisabled={isBusy}
+            onPress={capture.discardPhotos}>
+            <Image
+              source={{uri: frontPhoto.uri}}
+              style={StyleSheet.absoluteFill}
+            />
           </SideControl>
         )}
       </CaptureControls>

@@ -51,7 +51,11 @@ export const test = baseTest.extend<Options & Fixtures>({
     await preview.close();
   },
 
-  camera: async ({page}, provide) => provide(await FakeCamera.install(page)),
+  // Always installed, because Chromium's own test pattern costs a 4K render per frame.
+  camera: [
+    async ({page}, provide) => provide(await FakeCamera.install(page)),
+    {auto: true},
+  ],
 
   expectedConsoleErrors: [
     async ({context}, provide) => {
