@@ -50,6 +50,27 @@ export const centeringLinesSchema = z.object({
 });
 export type CenteringLines = z.infer<typeof centeringLinesSchema>;
 
+function areLinesOrdered(lines: AxisLines | null): boolean {
+  return (
+    lines === null ||
+    (lines.outerStart <= lines.innerStart &&
+      lines.innerStart < lines.innerEnd &&
+      lines.innerEnd <= lines.outerEnd)
+  );
+}
+
+const adjustedLinesSchema = centeringLinesSchema.refine(
+  lines => Object.values(lines).every(areLinesOrdered),
+  'The frame lines must lie between the edges of the card.',
+);
+
+/** The centering lines of both sides as the owner placed them. */
+export const centeringAdjustmentSchema = z.object({
+  front: adjustedLinesSchema,
+  back: adjustedLinesSchema,
+});
+export type CenteringAdjustment = z.infer<typeof centeringAdjustmentSchema>;
+
 /** Geometry of one side's report image: the upright, rectified card with a margin around it. */
 export const sideGeometrySchema = z.object({
   imageWidthPixels: z.int().positive(),
