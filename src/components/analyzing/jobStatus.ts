@@ -85,7 +85,7 @@ export function getJobInterruption(
     case 'server_error':
     case 'rejected':
       return {
-        title: "Couldn't analyze this card",
+        title: 'Something went wrong',
         message: job.error ?? '',
         icon: 'alert-circle-outline',
         tone: 'error',

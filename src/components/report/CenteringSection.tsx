@@ -81,11 +81,12 @@ function GraderLimits({
             <AppText variant="label" color="onSurfaceVariant">
               {grader}
             </AppText>
-            <AppText
-              variant={label === String(maxGrade) ? 'title' : 'label'}
-              align="center">
-              {label}
-            </AppText>
+            <AppText variant="title">{maxGrade}</AppText>
+            {label !== String(maxGrade) && (
+              <AppText variant="caption">
+                {label.replace(` ${maxGrade}`, '')}
+              </AppText>
+            )}
           </View>
         ))}
       </View>
