@@ -1,6 +1,7 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {PaperProvider} from 'react-native-paper';
 import {getAnimatedStyle} from 'react-native-reanimated';
 import {ZoomableImage} from './ZoomableImage';
 
@@ -20,13 +21,15 @@ function getSettledOverlayBounds() {
 
 test('the zoom buttons scale the overlay about the centre of the viewport', () => {
   render(
-    <ZoomableImage
-      uri="file:///front.jpg"
-      label="Front"
-      aspectRatio={0.8}
-      focusRegion={null}>
-      <View testID="overlay" />
-    </ZoomableImage>,
+    <PaperProvider settings={{icon: () => null}}>
+      <ZoomableImage
+        uri="file:///front.jpg"
+        label="Front"
+        aspectRatio={0.8}
+        focusRegion={null}>
+        <View testID="overlay" />
+      </ZoomableImage>
+    </PaperProvider>,
     {wrapper: GestureHandlerRootView},
   );
   fireEvent(screen.UNSAFE_getByType(ZoomableImage).findByType(View), 'layout', {
