@@ -2,6 +2,7 @@ export * from './centering';
 export * from './centeringGradeLimits';
 export * from './centeringStandards';
 export * from './defectLabels';
+export * from './deriveMeasurements';
 export * from './describeGrade';
 export * from './gradeName';
 export * from './overallGrade';
