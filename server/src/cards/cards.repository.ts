@@ -41,3 +41,28 @@ export async function deleteCardRows(
 ): Promise<void> {
   await database.query('DELETE FROM cards WHERE id = ANY($1)', [cardIds]);
 }
+
+export async function ownsAllCards(
+  database: Queryable,
+  userId: string,
+  cardIds: string[],
+): Promise<boolean> {
+  const {rowCount} = await database.query(
+    `SELECT FROM unnest($2::uuid[]) AS requested (id) LEFT JOIN cards USING (id)
+     WHERE user_id IS DISTINCT FROM $1 LIMIT 1`,
+    [userId, cardIds],
+  );
+  return rowCount === 0;
+}
+
+export async function saveCardRows(
+  database: Queryable,
+  cardIds: string[],
+  folderId: string | null,
+  now: Date,
+): Promise<void> {
+  await database.query(
+    'UPDATE cards SET folder_id = $2, saved_at = coalesce(saved_at, $3), updated_at = $3 WHERE id = ANY($1)',
+    [cardIds, folderId, now],
+  );
+}

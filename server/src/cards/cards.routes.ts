@@ -1,9 +1,15 @@
-import {cardPatchSchema, cardSchema, idParamsSchema} from '@mintgauge/core';
+import {
+  bulkSaveSchema,
+  cardIdListSchema,
+  cardPatchSchema,
+  cardSchema,
+  idParamsSchema,
+} from '@mintgauge/core';
 import type {ApiInstance} from '../http/ApiInstance';
 import {createImageUrlSigner} from '../images/signedUrls';
 import type {ServerDependencies} from '../ServerDependencies';
 import {mapCardRow} from './cards.mapper';
-import {deleteCard, patchCard, requireCard} from './cards.service';
+import {deleteCards, patchCard, requireCard, saveCards} from './cards.service';
 
 export function registerCardRoutes(
   app: ApiInstance,
@@ -39,7 +45,29 @@ export function registerCardRoutes(
     '/cards/:id',
     {config, schema: {params: idParamsSchema}},
     async (request, reply) => {
-      await deleteCard(dependencies.pool, request.userId, request.params.id);
+      await deleteCards(dependencies.pool, request.userId, [request.params.id]);
+      return reply.status(204).send();
+    },
+  );
+
+  app.post(
+    '/cards/delete',
+    {config, schema: {body: cardIdListSchema}},
+    async (request, reply) => {
+      await deleteCards(
+        dependencies.pool,
+        request.userId,
+        request.body.cardIds,
+      );
+      return reply.status(204).send();
+    },
+  );
+
+  app.post(
+    '/cards/save',
+    {config, schema: {body: bulkSaveSchema}},
+    async (request, reply) => {
+      await saveCards(dependencies, request.userId, request.body);
       return reply.status(204).send();
     },
   );

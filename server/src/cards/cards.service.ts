@@ -1,5 +1,6 @@
 import {isDeepStrictEqual} from 'node:util';
 import {
+  type BulkSave,
   cardIdentitySchema,
   type CardPatch,
   convertToCents,
@@ -8,7 +9,7 @@ import {runInUserTransaction} from '../auth/runInUserTransaction';
 import type {Pool, Queryable} from '../database/pool';
 import type {Transaction} from '../database/transaction';
 import {requireFolder} from '../folders/folders.service';
-import {requireFound} from '../http/ApiError';
+import {createNotFoundError, requireFound} from '../http/ApiError';
 import {cleanUpImagesJob} from '../images/cleanUpImages.job';
 import {releaseCardImages} from '../images/images.repository';
 import {enqueueJob} from '../jobs/Job';
@@ -20,7 +21,13 @@ import {
   mapIdentityColumns,
   mapMarketQuery,
 } from './cards.mapper';
-import {deleteCardRows, findCardRow, updateCardRow} from './cards.repository';
+import {
+  deleteCardRows,
+  findCardRow,
+  ownsAllCards,
+  saveCardRows,
+  updateCardRow,
+} from './cards.repository';
 
 const IDENTITY_FIELDS = cardIdentitySchema.keyof().options;
 const UNPRICED_COLUMNS = {
@@ -117,13 +124,39 @@ export async function removeCards(
   await enqueueJob(transaction, cleanUpImagesJob, {});
 }
 
-export function deleteCard(
+async function requireCards(
+  database: Queryable,
+  userId: string,
+  cardIds: string[],
+): Promise<void> {
+  if (!(await ownsAllCards(database, userId, cardIds))) {
+    throw createNotFoundError('card');
+  }
+}
+
+/** Deletes all of the cards, or none if the user lacks one of them. */
+export function deleteCards(
   pool: Pool,
   userId: string,
-  cardId: string,
+  cardIds: string[],
 ): Promise<void> {
   return runInUserTransaction(pool, userId, async transaction => {
-    await requireCard(transaction, userId, cardId);
-    await removeCards(transaction, [cardId]);
+    await requireCards(transaction, userId, cardIds);
+    await removeCards(transaction, cardIds);
+  });
+}
+
+/** Puts all of the cards in the collection and the folder, or none if the user lacks one of them. */
+export function saveCards(
+  {pool, clock}: Dependencies<'pool' | 'clock'>,
+  userId: string,
+  {cardIds, folderId}: BulkSave,
+): Promise<void> {
+  return runInUserTransaction(pool, userId, async transaction => {
+    await requireCards(transaction, userId, cardIds);
+    if (folderId !== null) {
+      await requireFolder(transaction, userId, folderId);
+    }
+    await saveCardRows(transaction, cardIds, folderId, clock.getNow());
   });
 }

@@ -104,3 +104,64 @@ test("deleting a card that was scanned from another card's image keeps that imag
   await expectConsistentImages(server);
   expect((await fetch(card.frontImageUrl)).status).toBe(200);
 });
+
+test('a bulk save saves unsaved cards and keeps the date of saved ones', async () => {
+  const {savedAt} = (await requestCard('PATCH', {savedAt: card.createdAt}))
+    .body;
+  const {card: unsavedCard} = await user.scanCard();
+  const folderId = (await user.sendRequest('POST', '/folders', {name: 'Box'}))
+    .body.id;
+  server.clock.advanceTime(DAY_MS);
+
+  await user.sendRequest('POST', '/cards/save', {
+    cardIds: [card.id, unsavedCard.id],
+    folderId,
+  });
+
+  expect((await requestCard('GET')).body).toMatchObject({folderId, savedAt});
+  expect(
+    (await user.sendRequest('GET', `/cards/${unsavedCard.id}`)).body,
+  ).toMatchObject({
+    folderId,
+    savedAt: server.clock.getNow().toISOString(),
+  });
+});
+
+test('a bulk delete removes the cards with their records and images', async () => {
+  const {card: secondCard} = await user.scanCard();
+
+  await user.sendRequest('POST', '/cards/delete', {
+    cardIds: [card.id, secondCard.id, card.id],
+  });
+
+  expect((await user.sendRequest('GET', '/sync')).body).toMatchObject({
+    cards: [],
+    reports: [],
+    priceSnapshots: [],
+  });
+  expect(
+    (await user.sendRequest('GET', `/images/${secondCard.frontImageId}`))
+      .status,
+  ).toBe(404);
+});
+
+test("a bulk request with another user's card or folder answers 404 and changes nothing", async () => {
+  const otherUser = await createTestUser(server);
+  const {card: otherCard} = await otherUser.scanCard();
+  const otherFolder = await otherUser.sendRequest('POST', '/folders', {
+    name: 'Box',
+  });
+
+  for (const [path, body] of [
+    ['/cards/delete', {cardIds: [card.id, otherCard.id]}],
+    ['/cards/save', {cardIds: [card.id, otherCard.id], folderId: null}],
+    ['/cards/save', {cardIds: [card.id], folderId: otherFolder.body.id}],
+  ]) {
+    expect((await user.sendRequest('POST', path, body)).status).toBe(404);
+  }
+
+  expect((await requestCard('GET')).body.savedAt).toBeNull();
+  expect(
+    (await otherUser.sendRequest('GET', `/cards/${otherCard.id}`)).body.savedAt,
+  ).toBeNull();
+});

@@ -1,4 +1,12 @@
-import {type Card, type CardPatch, cardSchema} from '@mintgauge/core';
+import {
+  type BulkSave,
+  type Card,
+  type CardPatch,
+  cardSchema,
+  MAX_BULK_CARD_COUNT,
+  MINUTE_MS,
+} from '@mintgauge/core';
+import {chunk} from 'es-toolkit';
 import type {ApiClient} from './ApiClient';
 
 export interface CardUpdate {
@@ -24,4 +32,27 @@ export function deleteCard(api: ApiClient, cardId: string): Promise<void> {
 
 export function deleteReport(api: ApiClient, reportId: string): Promise<void> {
   return api.request({method: 'DELETE', path: `/reports/${reportId}`});
+}
+
+async function sendBulkRequests(
+  api: ApiClient,
+  path: string,
+  body: {cardIds: string[]},
+): Promise<void> {
+  for (const cardIds of chunk(body.cardIds, MAX_BULK_CARD_COUNT)) {
+    await api.request({
+      method: 'POST',
+      path,
+      body: {...body, cardIds},
+      timeoutMs: MINUTE_MS,
+    });
+  }
+}
+
+export function saveCards(api: ApiClient, input: BulkSave): Promise<void> {
+  return sendBulkRequests(api, '/cards/save', input);
+}
+
+export function deleteCards(api: ApiClient, cardIds: string[]): Promise<void> {
+  return sendBulkRequests(api, '/cards/delete', {cardIds});
 }

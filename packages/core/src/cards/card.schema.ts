@@ -55,3 +55,16 @@ export type Card = z.infer<typeof cardSchema>;
 
 export const cardPatchSchema = editableCardSchema.partial();
 export type CardPatch = z.infer<typeof cardPatchSchema>;
+
+/** About 200 kB of JSON. A client splits a longer list. */
+export const MAX_BULK_CARD_COUNT = 5000;
+
+export const cardIdListSchema = z.object({
+  cardIds: z.array(idSchema).min(1).max(MAX_BULK_CARD_COUNT),
+});
+
+/** Body of `POST /cards/save`, which saves unsaved cards and moves saved ones. */
+export const bulkSaveSchema = cardIdListSchema.extend({
+  folderId: idSchema.nullable(),
+});
+export type BulkSave = z.infer<typeof bulkSaveSchema>;
