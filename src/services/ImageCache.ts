@@ -1,15 +1,16 @@
 import {MAX_SIGNED_URL_BATCH_SIZE} from '@mintgauge/core';
 import DataLoader from 'dataloader';
+import {noop} from 'es-toolkit';
 import type {FileSystem, StoragePath} from '../platform';
 import type {ApiClient} from './api/ApiClient';
 import {fetchSignedUrls} from './api/imageApi';
 
 /** About one frame: the images that one render asks for share a request. */
-export const IMAGE_BATCH_WINDOW_MS = 16;
+const IMAGE_BATCH_WINDOW_MS = 16;
 
 /** Keeps downloaded images as files named by id, since signed URLs expire and an id's content never changes. */
 export class ImageCache {
-  private readonly uriPromises = new Map<string, Promise<string>>();
+  private readonly pendingFiles = new Map<string, Promise<void>>();
   private readonly signedUrlLoader = new DataLoader<string, string>(
     imageIds => this.loadSignedUrls(imageIds),
     {
@@ -26,32 +27,52 @@ export class ImageCache {
   ) {}
 
   /** Returns a URI for `Image`, downloading the file if it is not cached. */
-  getUri(imageId: string): Promise<string> {
-    let uriPromise = this.uriPromises.get(imageId);
-    if (!uriPromise) {
-      uriPromise = this.loadUri(imageId);
-      this.uriPromises.set(imageId, uriPromise);
-      uriPromise.catch(() => this.uriPromises.delete(imageId));
-    }
-    return uriPromise;
+  async getUri(imageId: string): Promise<string> {
+    await this.cacheImage(imageId);
+    return this.fileSystem.getDisplayUri(this.getPath(imageId));
   }
 
   async readBase64(imageId: string): Promise<string> {
-    await this.getUri(imageId);
+    await this.cacheImage(imageId);
     return this.fileSystem.readBase64(this.getPath(imageId));
+  }
+
+  /** Downloads the image unless it is cached. Concurrent calls share one download. */
+  cacheImage(imageId: string, signedUrl?: string): Promise<void> {
+    const filePromise =
+      this.pendingFiles.get(imageId) ??
+      this.downloadMissingFile(imageId, signedUrl).finally(() =>
+        this.pendingFiles.delete(imageId),
+      );
+    this.pendingFiles.set(imageId, filePromise);
+    return filePromise;
+  }
+
+  deleteImage(imageId: string): Promise<void> {
+    return this.fileSystem.deletePath(this.getPath(imageId));
+  }
+
+  /** Deletes every file, including those whose download is still running. */
+  deleteAllImages(): Promise<void> {
+    for (const [imageId, filePromise] of this.pendingFiles) {
+      filePromise.then(() => this.deleteImage(imageId)).catch(noop);
+    }
+    return this.fileSystem.deletePath(this.directory);
   }
 
   private getPath(imageId: string): StoragePath {
     return `${this.directory}/${imageId}.jpg`;
   }
 
-  private async loadUri(imageId: string): Promise<string> {
+  private async downloadMissingFile(
+    imageId: string,
+    signedUrl?: string,
+  ): Promise<void> {
     const path = this.getPath(imageId);
     if (!(await this.fileSystem.hasFile(path))) {
-      const url = await this.signedUrlLoader.load(imageId);
+      const url = signedUrl ?? (await this.signedUrlLoader.load(imageId));
       await this.fileSystem.downloadFile(url, path);
     }
-    return this.fileSystem.getDisplayUri(path);
   }
 
   private async loadSignedUrls(

@@ -4,6 +4,7 @@ import type {ApiClient} from './api/ApiClient';
 import {fetchEntitlement} from './api/entitlementApi';
 import {ApiError} from './api/errors';
 import {fetchSyncPage} from './api/syncApi';
+import {coalesceRuns} from './coalesceRuns';
 import {type ChangeSet, listChangedIds} from './replica/changeStatements';
 import type {CollectionRepository} from './replica/CollectionRepository';
 
@@ -20,8 +21,8 @@ export class SyncService {
     isIncomplete: false,
     error: null,
   }));
-  private latestRun: Promise<void> = Promise.resolve();
-  private isRunWaiting = false;
+  /** Pulls every change made before the call. Never rejects: a failure is published in `stateStore`. */
+  readonly requestSync = coalesceRuns(() => this.runSync());
   /** For each mutation in flight, the ids that sync pages have delivered since it was sent. */
   private readonly syncedIdSets = new Set<Set<string>>();
 
@@ -33,21 +34,6 @@ export class SyncService {
   async loadState(): Promise<void> {
     const cursor = await this.repository.getCursor();
     this.stateStore.setState({isIncomplete: cursor === null});
-  }
-
-  /**
-   * Resolves after a run that started later than this call; calls made during a run share the next one.
-   * Never rejects: a failure is published in `stateStore`.
-   */
-  requestSync(): Promise<void> {
-    if (!this.isRunWaiting) {
-      this.isRunWaiting = true;
-      this.latestRun = this.latestRun.then(() => {
-        this.isRunWaiting = false;
-        return this.runSync();
-      });
-    }
-    return this.latestRun;
   }
 
   /**

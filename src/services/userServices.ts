@@ -7,6 +7,7 @@ import {JobQueue} from './jobs/JobQueue';
 import {JobStore} from './jobs/JobStore';
 import {CollectionRepository} from './replica/CollectionRepository';
 import {REPLICA_MIGRATIONS} from './replica/replicaMigrations';
+import {startBackgroundWork} from './startBackgroundWork';
 import {SyncService} from './SyncService';
 import type {TimerClock} from './TimerClock';
 
@@ -49,7 +50,6 @@ export async function openUserServices(
   const {connection, jobDatabase, userId} = options;
   const {fileSystem, sqlite} = options.platform;
   const databaseName = `collection-${userId}.db`;
-  const imageDirectory = `images/${userId}`;
   const controller = new AbortController();
   const api = options.api.bindSignal(controller.signal);
   const database = await openMigratedDatabase(
@@ -62,29 +62,27 @@ export async function openUserServices(
   const jobStore = new JobStore(jobDatabase, fileSystem, userId);
   const services = {api, repository, syncService, jobStore};
   const jobQueue = new JobQueue({...options, ...services, fileSystem});
-  const imageCache = new ImageCache(api, fileSystem, imageDirectory);
+  const imageCache = new ImageCache(api, fileSystem, `images/${userId}`);
 
   await Promise.all([syncService.loadState(), jobQueue.start()]);
-  void syncService.requestSync();
-  const unsubscribe = connection.isOnlineStore.subscribe(isOnline => {
-    if (isOnline) {
-      void syncService.requestSync();
-    }
-  });
+  const stopBackgroundWork = startBackgroundWork(
+    {...services, imageCache, connection},
+    controller.signal,
+  );
 
   return {
     ...services,
     jobQueue,
     imageCache,
     close() {
-      unsubscribe();
+      stopBackgroundWork();
       jobQueue.stop();
       controller.abort();
       return database.close();
     },
     async deleteReplica() {
       await sqlite.deleteDatabase(databaseName);
-      await fileSystem.deletePath(imageDirectory);
+      await imageCache.deleteAllImages();
     },
   };
 }

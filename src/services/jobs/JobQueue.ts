@@ -47,12 +47,7 @@ export class JobQueue {
   async start(): Promise<void> {
     const {connection, repository} = this.dependencies;
     await this.store.loadJobs();
-    // A finished single scan is under Recent scans; a batch keeps its jobs until it is reviewed.
-    await this.store.deleteJobs(
-      this.store.jobs
-        .filter(job => hasSucceeded(job) && job.batchId === null)
-        .map(job => job.id),
-    );
+    await this.deleteFinishedJobs();
     await this.store.updateJobs(
       job => job.state === 'uploading' || job.state === 'analyzing',
       QUEUED_STATE,
@@ -86,6 +81,8 @@ export class JobQueue {
         imageIds: null,
         failureCount: 0,
         outcome: null,
+        isAwaited: request.batchId === undefined,
+        isPricePending: false,
         ...this.getWaitingState(request.kind),
       },
       request.photos,
@@ -111,6 +108,20 @@ export class JobQueue {
   discardJobs(jobIds: readonly string[]): Promise<void> {
     jobIds.forEach(jobId => this.runningJobs.get(jobId)?.abort());
     return this.store.deleteJobs(jobIds);
+  }
+
+  /** A successful job is kept while its card is under Recent scans, because it links the card to its batch. */
+  private async deleteFinishedJobs(): Promise<void> {
+    const recentScans = await this.dependencies.repository.listRecentScans();
+    const recentCardIds = new Set(recentScans.map(card => card.id));
+    await this.store.deleteJobs(
+      this.store.jobs
+        .filter(hasSucceeded)
+        .filter(
+          job => !job.isPricePending && !recentCardIds.has(job.outcome.cardId),
+        )
+        .map(job => job.id),
+    );
   }
 
   private getNowMs(): number {
@@ -207,7 +218,15 @@ export class JobQueue {
       api: this.dependencies.api.bindSignal(signal),
       saveProgress,
     });
-    await saveProgress({state: 'done', outcome});
+    // Result prices the card of an awaited job.
+    const isPricePending =
+      outcome.status === 'ok' && !this.store.findJob(job.id)?.isAwaited;
+    await saveProgress({
+      state: 'done',
+      outcome,
+      isPricePending,
+      isAwaited: false,
+    });
     // A refused job keeps its photos until it is discarded, to show which card needs another try.
     if (outcome.status === 'ok') {
       await this.store.deletePhotos(job.id);

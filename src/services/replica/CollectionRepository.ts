@@ -31,6 +31,17 @@ interface CardRow {
 const SELECT_CARDS_SQL =
   'SELECT document, report_grade FROM cards JOIN card_documents USING (id)';
 
+type TotalsRow = Omit<CollectionTotals, 'totalValue'> & {totalCents: number};
+
+const TOTALS_SQL = `COUNT(*) AS cardCount,
+  COALESCE(SUM(quantity), 0) AS copyCount,
+  COUNT(*) - COUNT(value_cents) AS unpricedCount,
+  COALESCE(SUM(value_cents * quantity), 0) AS totalCents`;
+
+function parseTotalsRow({totalCents, ...counts}: TotalsRow): CollectionTotals {
+  return {...counts, totalValue: convertFromCents(totalCents)};
+}
+
 function parseCardRow(row: CardRow): CollectionCard {
   return {...JSON.parse(row.document), latestGrade: row.report_grade};
 }
@@ -74,19 +85,38 @@ export class CollectionRepository {
     return rows.map(parseCardRow);
   }
 
-  async getTotals(filter: CollectionFilter): Promise<CollectionTotals> {
+  async listCardIds(filter: CollectionFilter): Promise<string[]> {
     const condition = createFilterCondition(filter);
-    const [{totalCents, ...counts}] = await this.database.queryRows<
-      Omit<CollectionTotals, 'totalValue'> & {totalCents: number}
-    >(
-      `SELECT COUNT(*) AS cardCount,
-        COALESCE(SUM(quantity), 0) AS copyCount,
-        COUNT(*) - COUNT(value_cents) AS unpricedCount,
-        COALESCE(SUM(value_cents * quantity), 0) AS totalCents
-      FROM cards WHERE ${condition.sql}`,
+    // A few long rows cross the driver's bridge much faster than a row for each card. Android limits a row to 2 MB.
+    const rows = await this.database.queryRows<{ids: string}>(
+      `SELECT group_concat(id) AS ids FROM cards WHERE ${condition.sql} GROUP BY rowid / 10000`,
       condition.parameters,
     );
-    return {...counts, totalValue: convertFromCents(totalCents)};
+    return rows.flatMap(row => row.ids.split(','));
+  }
+
+  async getTotals(filter: CollectionFilter): Promise<CollectionTotals> {
+    const condition = createFilterCondition(filter);
+    const [row] = await this.database.queryRows<TotalsRow>(
+      `SELECT ${TOTALS_SQL} FROM cards WHERE ${condition.sql}`,
+      condition.parameters,
+    );
+    return parseTotalsRow(row);
+  }
+
+  /** Returns the totals of each folder or category that has saved cards. */
+  async getGroupTotals(
+    column: 'folder_id' | 'category',
+  ): Promise<Map<string | null, CollectionTotals>> {
+    const rows = await this.database.queryRows<
+      TotalsRow & {groupKey: string | null}
+    >(
+      `SELECT ${column} AS groupKey, ${TOTALS_SQL} FROM cards
+      WHERE saved_at_ms IS NOT NULL GROUP BY ${column}`,
+    );
+    return new Map(
+      rows.map(({groupKey, ...row}) => [groupKey, parseTotalsRow(row)]),
+    );
   }
 
   async listRecentScans(): Promise<CollectionCard[]> {

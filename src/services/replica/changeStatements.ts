@@ -2,6 +2,7 @@ import {
   type Card,
   convertToCents,
   type Entitlement,
+  type GradeReport,
   type SyncPage,
 } from '@mintgauge/core';
 import {partition, uniq} from 'es-toolkit';
@@ -43,6 +44,25 @@ function createCardRow(card: Card): Record<string, SqlValue> {
   };
 }
 
+function listImageRows(
+  cards: readonly Card[],
+  reports: readonly GradeReport[],
+): Record<string, SqlValue>[] {
+  const thumbnailRows = cards.map(card => ({
+    id: card.thumbnailImageId,
+    card_id: card.id,
+    prefetch_priority: Date.parse(card.createdAt),
+  }));
+  const photoRows = [...cards, ...reports].flatMap(record =>
+    [record.frontImageId, record.backImageId].map(id => ({
+      id,
+      card_id: 'cardId' in record ? record.cardId : record.id,
+      prefetch_priority: null,
+    })),
+  );
+  return [...thumbnailRows, ...photoRows].filter(row => row.id !== null);
+}
+
 /** Returns the statements that apply `changes`. A report or snapshot may arrive before its card. */
 export function createChangeStatements(changes: ChangeSet): SqlStatement[] {
   const {cards = [], folders = [], reports = [], deletedIds = []} = changes;
@@ -64,7 +84,6 @@ export function createChangeStatements(changes: ChangeSet): SqlStatement[] {
       'card_documents',
       cards.map(card => ({
         id: card.id,
-        thumbnail_image_id: card.thumbnailImageId,
         // Signed URLs expire within minutes.
         document: JSON.stringify({
           ...card,
@@ -83,6 +102,7 @@ export function createChangeStatements(changes: ChangeSet): SqlStatement[] {
         document: JSON.stringify(report),
       })),
     ),
+    ...createReplaceStatements('images', listImageRows(cards, reports)),
     ...createIdListStatements(
       `UPDATE cards SET report_grade = (
         SELECT overall FROM reports WHERE card_id = cards.id

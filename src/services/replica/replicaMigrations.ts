@@ -26,11 +26,16 @@ export const REPLICA_MIGRATIONS: readonly Migration[] = [
         search_text TEXT NOT NULL
       )`,
       'CREATE INDEX cards_by_date ON cards (saved_at_ms, created_at_ms, id)',
-      `CREATE TABLE card_documents (
+      'CREATE TABLE card_documents (id TEXT PRIMARY KEY, document TEXT NOT NULL)',
+      // card_id is null from the card's deletion until the cached file is deleted. Only thumbnails have a priority.
+      `CREATE TABLE images (
         id TEXT PRIMARY KEY,
-        thumbnail_image_id TEXT,
-        document TEXT NOT NULL
+        card_id TEXT,
+        prefetch_priority INTEGER,
+        is_prefetched INTEGER NOT NULL DEFAULT 0
       )`,
+      'CREATE INDEX images_by_card ON images (card_id)',
+      'CREATE INDEX images_by_priority ON images (prefetch_priority)',
       `CREATE TABLE reports (
         id TEXT PRIMARY KEY,
         card_id TEXT NOT NULL,
@@ -54,6 +59,7 @@ export const REPLICA_MIGRATIONS: readonly Migration[] = [
         DELETE FROM reports WHERE card_id = OLD.id;
         DELETE FROM price_snapshots WHERE card_id = OLD.id;
         DELETE FROM prices WHERE card_id = OLD.id;
+        UPDATE images SET card_id = NULL, prefetch_priority = NULL WHERE card_id = OLD.id;
       END`,
       `CREATE TRIGGER after_report_delete AFTER DELETE ON reports BEGIN
         UPDATE cards SET report_grade = (
