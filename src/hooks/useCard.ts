@@ -1,9 +1,11 @@
-import type {Card, GradeReport} from '@mintgauge/core';
+import type {BulkSave, Card, GradeReport} from '@mintgauge/core';
 import type {UseQueryResult} from '@tanstack/react-query';
 import {
   type CardUpdate,
   deleteCard,
+  deleteCards,
   deleteReport,
+  saveCards,
   updateCard,
 } from '../services/api/cardApi';
 import type {CollectionCard} from '../services/replica/collectionQuery';
@@ -48,6 +50,15 @@ export function useSaveCard(): Mutation<
 
 export function useDeleteCard(): Mutation<string> {
   return useDeletion(deleteCard);
+}
+
+/** Puts cards in a folder, saving any that are not in the collection yet. */
+export function useSaveCards(): Mutation<BulkSave> {
+  return useServerMutation(saveCards);
+}
+
+export function useDeleteCards(): Mutation<string[]> {
+  return useServerMutation(deleteCards, (_reply, deletedIds) => ({deletedIds}));
 }
 
 export function useDeleteReport(): Mutation<string> {

@@ -66,6 +66,15 @@ export function useCollectionTotals(
   );
 }
 
+/** Returns the totals by folder id, where null is no folder, or by category. */
+export function useGroupTotals(
+  column: 'folder_id' | 'category',
+): UseQueryResult<Map<string | null, CollectionTotals>> {
+  return useReplicaQuery(['groupTotals', column], repository =>
+    repository.getGroupTotals(column),
+  );
+}
+
 /** Returns the analyzed cards that are neither saved nor discarded, newest first. */
 export function useRecentScans(): UseQueryResult<CollectionCard[]> {
   return useReplicaQuery(['recentScans'], repository =>

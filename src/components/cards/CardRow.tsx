@@ -1,51 +1,84 @@
 import {CATEGORY_LABELS, MESSAGES} from '@mintgauge/core';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {useThumbnailUri} from '../../hooks/useImageUri';
 import type {CollectionCard} from '../../services/replica/collectionQuery';
 import {getGradeTone} from '../../theme';
 import {formatMoney, formatPrinting} from '../../utils/formatters';
-import {AppText, GradeBadge, ListRow, Tag} from '../shared';
+import {AppText, ListRow, Tag} from '../shared';
+import {CardGradeBadges} from './CardGradeBadges';
+import {getSelectionProps, SelectionOverlay} from './SelectionOverlay';
 
-interface CardRowProps {
+/** The handlers take the card's id, so that a list passes the same functions to every item. */
+export interface CardItemProps {
   card: CollectionCard;
-  onPress: () => void;
+  /** Undefined outside selection mode. */
+  isSelected?: boolean;
+  onPress: (cardId: string) => void;
+  onLongPress?: (cardId: string) => void;
 }
 
-export function CardRow({card, onPress}: CardRowProps): ReactElement {
-  const {latestGrade, estimatedValue, quantity} = card;
-  return (
-    <ListRow
-      thumbnailUri={useThumbnailUri(card.thumbnailImageId)}
-      title={card.subjectName}
-      subtitle={formatPrinting(card)}
-      tone={latestGrade === null ? undefined : getGradeTone(latestGrade)}
-      tags={
-        <>
-          {latestGrade !== null && <GradeBadge grade={latestGrade} />}
-          <Tag label={CATEGORY_LABELS[card.category]} />
-          {quantity > 1 && <Tag label={`×${quantity}`} />}
-        </>
-      }
-      trailing={
-        estimatedValue === null ? (
-          <AppText
-            variant="caption"
-            color="onSurfaceVariant"
-            align="right"
-            style={styles.missingPrice}>
-            {MESSAGES.insufficientMarketData}
-          </AppText>
-        ) : (
-          <AppText variant="price">
-            {formatMoney(estimatedValue, card.currency)}
-          </AppText>
-        )
-      }
-      onPress={onPress}
-    />
-  );
+interface CardRowProps extends CardItemProps {
+  isPricePending?: boolean;
+  /** Shown before the card's own tags. */
+  tags?: ReactNode;
 }
+
+export const CardRow = memo(
+  ({
+    card,
+    isSelected,
+    isPricePending,
+    tags,
+    onPress,
+    onLongPress,
+  }: CardRowProps): ReactElement => {
+    const {estimatedValue, quantity} = card;
+    const grade = card.latestGrade ?? card.slab?.grade;
+    return (
+      <ListRow
+        {...getSelectionProps(isSelected)}
+        thumbnailUri={useThumbnailUri(card.thumbnailImageId)}
+        thumbnailOverlay={
+          isSelected !== undefined && (
+            <SelectionOverlay isSelected={isSelected} />
+          )
+        }
+        isHighlighted={isSelected}
+        title={card.subjectName}
+        subtitle={formatPrinting(card)}
+        tone={grade ? getGradeTone(grade) : undefined}
+        tags={
+          <>
+            {tags}
+            <CardGradeBadges card={card} />
+            <Tag label={CATEGORY_LABELS[card.category]} />
+            {quantity > 1 && <Tag label={`×${quantity}`} />}
+          </>
+        }
+        trailing={
+          estimatedValue === null ? (
+            <AppText
+              variant="caption"
+              color="onSurfaceVariant"
+              align="right"
+              style={styles.missingPrice}>
+              {isPricePending
+                ? 'Checking prices…'
+                : MESSAGES.insufficientMarketData}
+            </AppText>
+          ) : (
+            <AppText variant="price">
+              {formatMoney(estimatedValue, card.currency)}
+            </AppText>
+          )
+        }
+        onPress={() => onPress(card.id)}
+        onLongPress={onLongPress && (() => onLongPress(card.id))}
+      />
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   missingPrice: {maxWidth: 80},

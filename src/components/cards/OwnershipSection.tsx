@@ -1,26 +1,96 @@
-import type {Card} from '@mintgauge/core';
-import type {ReactElement} from 'react';
+import {type Card, type CardPatch, editableCardSchema} from '@mintgauge/core';
+import {type ReactElement, type ReactNode, useState} from 'react';
+import {z} from 'zod';
+import {useUpdateCard} from '../../hooks/useCard';
 import {useFolders} from '../../hooks/useFolders';
 import {formatCount, formatDate} from '../../utils/formatters';
-import {Panel, SettingsRow} from '../shared';
+import {SaveCardsDialog} from '../folders/SaveCardsDialog';
+import {AppText, Section, SettingsRow} from '../shared';
+import {TextFieldDialog} from './TextFieldDialog';
 
-/** The owner's record of a saved card: folder, quantity, date added and notes. */
-export function OwnershipSection({card}: {card: Card}): ReactElement {
+const quantityTextSchema = z
+  .string()
+  .transform(Number)
+  .pipe(editableCardSchema.shape.quantity);
+
+interface OwnershipSectionProps {
+  card: Card;
+  /** Further rows. */
+  children?: ReactNode;
+}
+
+/** The owner's record of a saved card. Each row opens its editor. */
+export function OwnershipSection({
+  card,
+  children,
+}: OwnershipSectionProps): ReactElement {
   const folder = useFolders().data?.find(({id}) => id === card.folderId);
+  const updateCard = useUpdateCard();
+  const [editedField, setEditedField] = useState<
+    'folder' | 'quantity' | 'notes' | null
+  >(null);
+  const closeDialog = (): void => setEditedField(null);
+  const savePatch = (patch: CardPatch): Promise<Card> =>
+    updateCard.mutateAsync({cardId: card.id, patch});
+
   return (
-    <Panel isPadded={false}>
+    <Section
+      title="Your copy"
+      isPadded={false}
+      accessory={
+        <AppText variant="caption" color="onSurfaceVariant">
+          Added {formatDate(card.savedAt ?? card.createdAt)}
+        </AppText>
+      }>
       <SettingsRow
         icon="folder-outline"
-        title={folder?.name ?? 'No folder'}
-        subtitle={`${formatCount(card.quantity, 'copy', 'copies')} · Added ${formatDate(card.savedAt ?? card.createdAt)}`}
+        title="Folder"
+        subtitle={folder?.name ?? 'No folder'}
+        onPress={() => setEditedField('folder')}
       />
-      {card.notes ? (
-        <SettingsRow
-          icon="note-text-outline"
-          title="Notes"
-          subtitle={card.notes}
+      <SettingsRow
+        icon="card-multiple-outline"
+        title="Quantity"
+        subtitle={formatCount(card.quantity, 'copy', 'copies')}
+        onPress={() => setEditedField('quantity')}
+      />
+      {children}
+      <SettingsRow
+        icon="note-text-outline"
+        title="Notes"
+        subtitle={card.notes || 'Add a note'}
+        onPress={() => setEditedField('notes')}
+      />
+      {editedField === 'folder' && (
+        <SaveCardsDialog
+          action="move"
+          cardIds={[card.id]}
+          initialFolderId={card.folderId}
+          onClose={closeDialog}
         />
-      ) : null}
-    </Panel>
+      )}
+      {editedField === 'quantity' && (
+        <TextFieldDialog
+          title="Edit quantity"
+          label="Quantity"
+          initialText={String(card.quantity)}
+          schema={quantityTextSchema}
+          inputProps={{inputMode: 'numeric', selectTextOnFocus: true}}
+          onSave={quantity => savePatch({quantity})}
+          onClose={closeDialog}
+        />
+      )}
+      {editedField === 'notes' && (
+        <TextFieldDialog
+          title="Edit notes"
+          label="Notes"
+          initialText={card.notes}
+          schema={editableCardSchema.shape.notes}
+          inputProps={{multiline: true, numberOfLines: 6}}
+          onSave={notes => savePatch({notes})}
+          onClose={closeDialog}
+        />
+      )}
+    </Section>
   );
 }

@@ -1,22 +1,29 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import type {CollectionTotals} from '../../services/replica/collectionQuery';
 import {createStyleHook, RADII, SPACING} from '../../theme';
 import {formatCount, formatMoney} from '../../utils/formatters';
 import {AppText, Panel} from '../shared';
 
+interface CollectionSummaryProps {
+  title: string;
+  totals: Omit<CollectionTotals, 'copyCount'>;
+  children?: ReactNode;
+}
+
+/** The value and size of a set of cards. */
 export function CollectionSummary({
+  title,
   totals,
-}: {
-  totals: CollectionTotals;
-}): ReactElement {
+  children,
+}: CollectionSummaryProps): ReactElement {
   const styles = useStyles();
   const {totalValue, cardCount, unpricedCount} = totals;
   return (
     <Panel style={styles.panel}>
       <View style={styles.titleRow}>
         <AppText variant="overline" color="onSurfaceVariant">
-          Total value
+          {title}
         </AppText>
         <View style={styles.count}>
           <AppText variant="label" color="primary">
@@ -30,12 +37,13 @@ export function CollectionSummary({
         {unpricedCount > 0 &&
           ` · ${formatCount(unpricedCount, 'card')} without a price`}
       </AppText>
+      {children}
     </Panel>
   );
 }
 
 const useStyles = createStyleHook(({colors}) => ({
-  panel: {gap: 2, margin: SPACING.lg, marginBottom: SPACING.md},
+  panel: {gap: 2, marginHorizontal: SPACING.lg, marginVertical: SPACING.sm},
   titleRow: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -14,6 +14,8 @@ import {Touchable, type TouchableProps} from './Touchable';
 
 interface ListRowProps extends Omit<TouchableProps, 'children'> {
   thumbnailUri: string | null;
+  thumbnailOverlay?: ReactNode;
+  isHighlighted?: boolean;
   title: string;
   subtitle?: string;
   /** The colour of the accent stripe; muted when omitted. */
@@ -25,6 +27,8 @@ interface ListRowProps extends Omit<TouchableProps, 'children'> {
 /** The row of a card or a scan: accent stripe, thumbnail, text, chips and a trailing value. */
 export function ListRow({
   thumbnailUri,
+  thumbnailOverlay,
+  isHighlighted,
   title,
   subtitle,
   tone,
@@ -36,11 +40,16 @@ export function ListRow({
   const styles = useStyles();
   const {colors} = useAppTheme();
   return (
-    <Touchable {...touchableProps} style={[styles.row, style]}>
+    <Touchable
+      {...touchableProps}
+      style={[styles.row, isHighlighted && styles.highlightedRow, style]}>
       <View
         style={[styles.stripe, {backgroundColor: colors[tone ?? 'muted']}]}
       />
-      <CardThumbnail uri={thumbnailUri} />
+      <View>
+        <CardThumbnail uri={thumbnailUri} />
+        {thumbnailOverlay}
+      </View>
       <View style={styles.body}>
         <View style={styles.summary}>
           <View style={styles.text}>
@@ -78,6 +87,7 @@ const useStyles = createStyleHook(({colors}) => ({
     boxShadow: ROW_SHADOW,
     overflow: 'hidden',
   },
+  highlightedRow: {backgroundColor: colors.primaryContainer},
   stripe: {position: 'absolute', top: 0, bottom: 0, left: 0, width: 3},
   body: {flex: 1, gap: SPACING.sm},
   summary: {flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm},

@@ -8,6 +8,7 @@ import {useStartCapture} from '../../components/scan/useStartCapture';
 import {
   AppButton,
   AppIconButton,
+  ButtonRow,
   MutationConfirmDialog,
   Screen,
   ScreenHeader,
@@ -48,11 +49,24 @@ export function CardDetailScreen({
       footer={
         card &&
         reports && (
-          <AppButton
-            variant="secondary"
-            icon="camera"
-            label={`${reports.length > 0 ? 'Regrade' : 'Grade this card'} (1 credit)`}
-            onPress={() => startCapture({kind: 'grade', cardId})}
+          <ButtonRow
+            secondary={
+              card.frontImageId === null && (
+                <AppButton
+                  variant="text"
+                  label="Add photos"
+                  onPress={() => startCapture({kind: 'identify', cardId})}
+                />
+              )
+            }
+            primary={
+              <AppButton
+                variant="secondary"
+                icon="camera"
+                label={`${reports.length > 0 ? 'Regrade' : 'Grade this card'} (1 credit)`}
+                onPress={() => startCapture({kind: 'grade', cardId})}
+              />
+            }
           />
         )
       }>

@@ -1,101 +1,128 @@
-import {MESSAGES} from '@mintgauge/core';
-import {FlashList} from '@shopify/flash-list';
-import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
-import {CardRow} from '../../components/cards/CardRow';
+import {type ReactElement, useState} from 'react';
+import {CardList} from '../../components/collection/CardList';
+import {CollectionPlaceholder} from '../../components/collection/CollectionPlaceholder';
 import {CollectionSummary} from '../../components/collection/CollectionSummary';
+import {FilterBar} from '../../components/collection/FilterBar';
+import {SelectionActions} from '../../components/collection/SelectionActions';
+import {SelectionHeader} from '../../components/collection/SelectionHeader';
+import {SortBar} from '../../components/collection/SortBar';
 import {
   AppButton,
+  AppIconButton,
   EmptyState,
-  ErrorState,
-  LoadingState,
   OfflineBanner,
   Screen,
   ScreenHeader,
 } from '../../components/shared';
+import {useCardSelection} from '../../hooks/useCardSelection';
 import {useCollection, useCollectionTotals} from '../../hooks/useCollection';
-import {useSync} from '../../hooks/useSync';
-import type {TabScreenProps} from '../../navigation/routes';
-import {getErrorMessage} from '../../services/api/errors';
-import {SPACING} from '../../theme';
+import {useCollectionLayout} from '../../hooks/useCollectionLayout';
+import {
+  type CollectionFilter,
+  DEFAULT_SORT,
+} from '../../services/replica/collectionQuery';
 
-export function CollectionScreen({
-  navigation,
-}: TabScreenProps<'Collection'>): ReactElement {
-  const {cards, isLoading, error, loadNextPage} = useCollection();
-  const {data: totals} = useCollectionTotals();
-  const {
-    isFirstSyncPending,
-    error: syncError,
-    isRefreshing,
-    refresh,
-  } = useSync();
-  const loadError = error ?? (isFirstSyncPending ? syncError : null);
+export function CollectionScreen(): ReactElement {
+  const [filter, setFilter] = useState<CollectionFilter>({});
+  const [sort, setSort] = useState(DEFAULT_SORT);
+  const [layout, setLayout] = useCollectionLayout();
+  const selection = useCardSelection();
+  const {cards, isLoading, error, loadNextPage} = useCollection(filter, sort);
+  const {data: totals} = useCollectionTotals(filter);
+  const {data: unfilteredTotals} = useCollectionTotals();
+  const {selectedIds} = selection;
+  const hasCards = !isLoading && !error && Boolean(unfilteredTotals?.cardCount);
+  const isFiltered = Object.values(filter).some(value => value !== undefined);
+  const otherLayout = layout === 'grid' ? 'list' : 'grid';
 
-  const renderContent = (): ReactElement => {
-    if (cards.length > 0) {
-      return (
-        <FlashList
-          data={cards}
-          keyExtractor={card => card.id}
-          renderItem={({item}) => (
-            <CardRow
-              card={item}
-              onPress={() =>
-                navigation.navigate('CardDetail', {cardId: item.id})
-              }
+  const header = selectedIds ? (
+    <SelectionHeader
+      selectedCount={selectedIds.size}
+      isAllSelected={
+        selectedIds.size >= (totals?.cardCount ?? 0) &&
+        cards.every(card => selectedIds.has(card.id))
+      }
+      onSelectAll={() => selection.selectMatching(filter)}
+      onSelectNone={selection.selectNone}
+      onEnd={selection.endSelection}
+    />
+  ) : (
+    <ScreenHeader
+      title="Collection"
+      actions={
+        hasCards && (
+          <>
+            <AppIconButton
+              icon="checkbox-multiple-marked-outline"
+              label="Select cards"
+              onPress={selection.selectNone}
             />
-          )}
-          ListHeaderComponent={totals && <CollectionSummary totals={totals} />}
-          // New cards are inserted at the top and must come into view.
-          maintainVisibleContentPosition={{disabled: true}}
-          contentContainerStyle={styles.list}
-          onEndReached={loadNextPage}
-          refreshing={isRefreshing}
-          onRefresh={refresh}
-        />
-      );
-    }
-    if (loadError) {
-      return (
-        <ErrorState
-          title="Couldn't load your collection"
-          message={getErrorMessage(loadError)}
-          onRetry={refresh}
-        />
-      );
-    }
-    if (isLoading || isFirstSyncPending) {
-      return <LoadingState label="Loading your collection…" />;
-    }
-    return (
-      <EmptyState
-        icon="cards-outline"
-        title={MESSAGES.emptyCollection}
-        message="The cards you save appear here with their grades and values.">
-        <AppButton
-          icon="camera"
-          label="Scan a card"
-          onPress={() => navigation.navigate('Scan')}
-        />
-      </EmptyState>
-    );
-  };
+            <AppIconButton
+              isRepeatable
+              icon={`view-${otherLayout}-outline`}
+              label={`Show as a ${otherLayout}`}
+              onPress={() => setLayout(otherLayout)}
+            />
+          </>
+        )
+      }
+    />
+  );
 
   return (
     <Screen
-      isScrollable={cards.length === 0}
+      isScrollable={!hasCards}
       header={
         <>
-          <ScreenHeader title="Collection" />
+          {header}
           <OfflineBanner />
         </>
+      }
+      footer={
+        selectedIds && (
+          <SelectionActions
+            selectedIds={selectedIds}
+            onDone={selection.endSelection}
+          />
+        )
       }>
-      {renderContent()}
+      {hasCards ? (
+        <CardList
+          cards={cards}
+          layout={layout}
+          selection={selection}
+          onEndReached={loadNextPage}
+          header={
+            <>
+              <FilterBar filter={filter} onChange={setFilter} />
+              {totals && (
+                <CollectionSummary
+                  totals={totals}
+                  title={isFiltered ? 'Matching value' : 'Total value'}
+                />
+              )}
+              <SortBar sort={sort} onChange={setSort} />
+            </>
+          }
+          emptyState={
+            <EmptyState
+              icon="magnify"
+              title="No cards match"
+              message="Try another search, or show every card.">
+              <AppButton
+                variant="secondary"
+                label="Clear filters"
+                onPress={() => setFilter({})}
+              />
+            </EmptyState>
+          }
+        />
+      ) : (
+        <CollectionPlaceholder
+          isLoading={isLoading || !unfilteredTotals}
+          error={error}
+        />
+      )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  list: {paddingBottom: SPACING.md},
-});
