@@ -26,6 +26,13 @@ export type ViewerTarget = {
 
 export type StackRoutes = {
   SignIn: undefined;
+  PasswordReset: {email: string};
+  /** Signs an anonymous user in to an existing account. */
+  AccountSignIn: undefined;
+  Paywall: undefined;
+  Support: undefined;
+  Legal: {documentName: 'privacy' | 'terms'};
+  DeleteAccount: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   /** `cardId` names an existing card to regrade. */
   Capture: {kind: AnalysisKind; cardId?: string};

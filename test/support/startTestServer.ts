@@ -35,6 +35,7 @@ export async function startTestServer({
     URL_SIGNING_SECRET: 'signing-secret-for-tests',
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
     PORT: '0',
+    AUTH_HOURLY_ADDRESS_LIMIT: '100000',
     ...environment,
   });
   const fakes = {

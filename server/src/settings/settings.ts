@@ -1,5 +1,6 @@
 import {availableParallelism} from 'node:os';
 import {z} from 'zod';
+import {ACCOUNT_SETTINGS} from '../account/accountSettings';
 
 const MIN_SECRET_LENGTH = 16;
 const MAX_PORT = 65_535;
@@ -27,6 +28,7 @@ const httpUrlSchema = z.url({
 
 const settingsSchema = z
   .object({
+    ...ACCOUNT_SETTINGS,
     DATABASE_URL: z
       .string(
         'must be a URL such as postgres://user:password@host:5432/database, with the password percent-encoded',
