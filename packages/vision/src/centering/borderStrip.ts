@@ -8,6 +8,8 @@ export type BorderEdge = (typeof BORDER_EDGES)[number];
 export const SEGMENT_COUNT = 48;
 /** Segments stop this far from each corner, where rounding would mix in the table. */
 const CORNER_INSET_MM = 2;
+/** The `getSegmentPosition` at which widths are read. It matters for a rotated print; TAG's figures agree best with this one. */
+export const MEASURING_POSITION = -0.6;
 const MIN_DEPTH_MM = -1.5;
 const MAX_DEPTH_MM = 11;
 
@@ -94,4 +96,12 @@ export function interpolateStripColor(
     (strip.colors[offset + CHANNEL_COUNT] - strip.colors[offset]) *
       (position - index)
   );
+}
+
+/** Returns the centre of one of `segmentCount` equal parts of an edge, from -1 at its top or left end to 1. */
+export function getSegmentPosition(
+  segment: number,
+  segmentCount = SEGMENT_COUNT,
+): number {
+  return (2 * segment + 1) / segmentCount - 1;
 }

@@ -1,59 +1,72 @@
-import {clamp, computeMedian, interpolatePeakPosition} from '../math';
+import {resolveModelPath, runModel} from '../inference/onnxRuntime';
+import {computeMean} from '../math';
 import {SEGMENT_COUNT} from './borderStrip';
-import {computeGaussian} from './computeGaussian';
+import {findModes} from './findModes';
 import type {FrameCandidate} from './FrameCandidate';
+import {refineLineDepth} from './refineLineDepth';
+import {
+  getBinDepthMm,
+  sampleStripTensor,
+  type StripGrid,
+} from './sampleStripTensor';
 import type {StraightenedStrip} from './straightenStrip';
 
-const BIN_MM = 0.025;
-const BIN_COUNT = 400;
-const MIN_DEPTH_MM = 0.5;
-const LINE_SIGMA_MM = 0.04;
-const KERNEL_RADIUS_BINS = 5;
-/** Support above the strip's median at which a line is accepted with probability 0.5. */
-const HALF_PROBABILITY_SUPPORT = 0.16;
-const MAX_ACCEPTANCE = 0.97;
-const MIN_PROBABILITY = 0.005;
+const MODEL_PATH = resolveModelPath('centering-frame.onnx');
+const GRID: StripGrid = {
+  rowCount: SEGMENT_COUNT,
+  binCount: 112,
+  binMm: 0.1,
+  firstDepthMm: -0.75,
+};
+const MAX_CANDIDATE_COUNT = 6;
+const MODE_RADIUS_BINS = 2;
+const MIN_PROBABILITY = 0.003;
 
-/** Lists the straight lines of a strip. Each is the frame if it is well supported and no line outside it is. */
-export function findFrameCandidates({
-  steps,
-}: StraightenedStrip): FrameCandidate[] {
-  const supports = new Float32Array(BIN_COUNT);
-  for (const {depthMm, weight} of steps) {
-    const centerBin = Math.round(depthMm / BIN_MM);
-    const endBin = Math.min(BIN_COUNT - 1, centerBin + KERNEL_RADIUS_BINS);
-    for (
-      let bin = Math.max(0, centerBin - KERNEL_RADIUS_BINS);
-      bin <= endBin;
-      bin++
-    ) {
-      supports[bin] +=
-        (weight * computeGaussian(bin * BIN_MM - depthMm, LINE_SIGMA_MM)) /
-        SEGMENT_COUNT;
-    }
-  }
-  const medianSupport = computeMedian(supports);
-  const candidates: FrameCandidate[] = [];
-  let remainingProbability = 1;
-  for (let bin = MIN_DEPTH_MM / BIN_MM; bin < BIN_COUNT - 1; bin++) {
-    if (
-      supports[bin] >
-      Math.max(medianSupport, supports[bin - 1], supports[bin + 1])
-    ) {
-      const support = supports[bin] - medianSupport;
-      const odds = (support / HALF_PROBABILITY_SUPPORT) ** 3;
-      const probability =
-        remainingProbability * Math.min(MAX_ACCEPTANCE, odds / (1 + odds));
-      candidates.push({
-        depthMm: interpolatePeakPosition(supports, bin) * BIN_MM,
+/** `probabilities` holds the bins of a sharp border, a soft border and a fragment, in that order. */
+function listCandidates(
+  probabilities: Float32Array,
+  strip: StraightenedStrip,
+  cutDepthMm: number,
+): FrameCandidate[] {
+  const [sharp, soft, fragment] = [0, 1, 2].map(kind =>
+    probabilities.subarray(kind * GRID.binCount, (kind + 1) * GRID.binCount),
+  );
+  const total = sharp.map((value, bin) => value + soft[bin] + fragment[bin]);
+  return findModes(total, MAX_CANDIDATE_COUNT, MODE_RADIUS_BINS)
+    .filter(mode => mode.probability >= MIN_PROBABILITY)
+    .map(({startBin, endBin, probability, meanBin}) => {
+      const computeShare = (kind: Float32Array): number =>
+        computeMean(kind.subarray(startBin, endBin)) /
+        computeMean(total.subarray(startBin, endBin));
+      return {
+        depthMm:
+          refineLineDepth(
+            strip,
+            getBinDepthMm(GRID, meanBin),
+            computeShare(soft) < 0.5,
+          ) - cutDepthMm,
         probability,
-        borderProbability:
-          probability * clamp(support / HALF_PROBABILITY_SUPPORT - 1, 0, 1),
-      });
-      remainingProbability -= probability;
-    }
-  }
-  return candidates.filter(
-    candidate => candidate.probability >= MIN_PROBABILITY,
+        borderProbability: 1 - computeShare(fragment),
+      };
+    })
+    .filter(candidate => candidate.depthMm > 0);
+}
+
+/** Lists, for each of a card's four strips, the likely positions of the design's outermost element. */
+export async function findFrameCandidates(
+  strips: readonly StraightenedStrip[],
+  cutDepthsMm: readonly number[],
+): Promise<FrameCandidate[][]> {
+  const [{data, dims}] = await runModel(
+    MODEL_PATH,
+    sampleStripTensor(strips, GRID),
+  );
+  const probabilities = data.map(Math.exp);
+  return strips.map((strip, index) =>
+    listCandidates(
+      probabilities.subarray(index * dims[1], (index + 1) * dims[1]),
+      strip,
+      cutDepthsMm[index],
+    ),
   );
 }

@@ -1,5 +1,9 @@
 import {findMaximumIndex} from '../math';
-import {SEGMENT_COUNT, type BorderStrip} from './borderStrip';
+import {
+  getSegmentPosition,
+  SEGMENT_COUNT,
+  type BorderStrip,
+} from './borderStrip';
 import {findColorSteps, type ColorStep} from './findColorSteps';
 
 /** Displacement at the ends of an edge. 0.6 mm is a print rotated by about one degree. */
@@ -23,7 +27,7 @@ export interface StraightenedStrip extends BorderStrip {
 
 function computeOffsets(skewMm: number, bowMm: number): Float32Array {
   return new Float32Array(SEGMENT_COUNT).map((_, segment) => {
-    const position = (2 * segment + 1) / SEGMENT_COUNT - 1;
+    const position = getSegmentPosition(segment);
     return skewMm * position + bowMm * (position * position - 1 / 3);
   });
 }
