@@ -74,10 +74,3 @@ export function useGroupTotals(
     repository.getGroupTotals(column),
   );
 }
-
-/** Returns the analyzed cards that are neither saved nor discarded, newest first. */
-export function useRecentScans(): UseQueryResult<CollectionCard[]> {
-  return useReplicaQuery(['recentScans'], repository =>
-    repository.listRecentScans(),
-  );
-}

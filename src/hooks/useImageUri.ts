@@ -3,6 +3,8 @@ import {usePlatform} from '../context/PlatformContext';
 import {useUserServices} from '../context/ServicesContext';
 import type {PendingJob} from '../services/jobs/PendingJob';
 
+export const IMAGE_QUERY_KEY = 'image';
+
 function useUri(
   kind: string,
   key: string | null,
@@ -20,12 +22,11 @@ function useUri(
 /** Returns a local URI for a server image; null while it loads, and offline if it was never opened. */
 export function useImageUri(imageId: string | null): string | null {
   const {imageCache} = useUserServices();
-  return useUri('image', imageId, id => imageCache.getUri(id));
+  return useUri(IMAGE_QUERY_KEY, imageId, id => imageCache.getUri(id));
 }
 
 export function useThumbnailUri(imageId: string | null): string | null {
-  const {imageCache} = useUserServices();
-  return useUri('thumbnail', imageId, id => imageCache.getUri(id));
+  return useImageUri(imageId);
 }
 
 /** Returns the URI of the job's front photo. */

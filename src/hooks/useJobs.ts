@@ -1,8 +1,10 @@
 import {useMutation} from '@tanstack/react-query';
-import {useMemo} from 'react';
+import {noop} from 'es-toolkit';
+import {useEffect, useMemo, useState} from 'react';
 import {useStore} from 'zustand';
 import {useShallow} from 'zustand/react/shallow';
 import {useUserServices} from '../context/ServicesContext';
+import type {JobQueue} from '../services/jobs/JobQueue';
 import {
   hasSucceeded,
   type JobRequest,
@@ -10,11 +12,10 @@ import {
 } from '../services/jobs/PendingJob';
 import type {Mutation} from './useReplica';
 
-export interface JobActions {
-  retryJob(jobId: string): void;
-  discardJob(jobId: string): void;
-  convertToIdentify(jobId: string): void;
-}
+export type JobActions = Pick<
+  JobQueue,
+  'retryJobs' | 'discardJobs' | 'convertToIdentify'
+>;
 
 /** Stores the photos and records a job. It needs no connection. */
 export function useEnqueueJob(): Mutation<JobRequest, PendingJob> {
@@ -44,10 +45,29 @@ export function useJobActions(): JobActions {
   const {jobQueue} = useUserServices();
   return useMemo(
     () => ({
-      retryJob: jobId => jobQueue.retryJobs([jobId]),
-      discardJob: jobId => jobQueue.discardJobs([jobId]),
-      convertToIdentify: jobId => jobQueue.convertToIdentify([jobId]),
+      retryJobs: jobIds => jobQueue.retryJobs(jobIds),
+      discardJobs: jobIds => jobQueue.discardJobs(jobIds),
+      convertToIdentify: jobIds => jobQueue.convertToIdentify(jobIds),
     }),
     [jobQueue],
   );
+}
+
+/** Marks the job as awaited while the calling screen is mounted. The mark outlives an app that is killed. */
+export function useAwaitJob(jobId: string): void {
+  const {jobStore} = useUserServices();
+  useEffect(() => {
+    const setAwaited = (isAwaited: boolean): void => {
+      jobStore.updateJob(jobId, {isAwaited}).catch(noop);
+    };
+    setAwaited(true);
+    return () => setAwaited(false);
+  }, [jobStore, jobId]);
+}
+
+/** Returns the job that the user was waiting for when the app last closed. */
+export function useInterruptedJobId(): string | undefined {
+  const {jobStore} = useUserServices();
+  const [jobId] = useState(() => jobStore.jobs.find(job => job.isAwaited)?.id);
+  return jobId;
 }

@@ -1,6 +1,6 @@
 import {MAX_SIGNED_URL_BATCH_SIZE} from '@mintgauge/core';
 import DataLoader from 'dataloader';
-import {noop} from 'es-toolkit';
+import {noop, sumBy} from 'es-toolkit';
 import type {FileSystem, StoragePath} from '../platform';
 import type {ApiClient} from './api/ApiClient';
 import {fetchSignedUrls} from './api/imageApi';
@@ -46,6 +46,13 @@ export class ImageCache {
       );
     this.pendingFiles.set(imageId, filePromise);
     return filePromise;
+  }
+
+  async getSizeBytes(): Promise<number> {
+    return sumBy(
+      await this.fileSystem.listFiles(this.directory),
+      file => file.sizeBytes,
+    );
   }
 
   deleteImage(imageId: string): Promise<void> {

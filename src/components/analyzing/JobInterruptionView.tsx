@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {useJobActions} from '../../hooks/useJobs';
 import type {PendingJob} from '../../services/jobs/PendingJob';
@@ -19,15 +20,16 @@ export function JobInterruptionView({
   onRetake,
   onDiscard,
 }: JobInterruptionViewProps): ReactElement {
-  const {retryJob, discardJob, convertToIdentify} = useJobActions();
+  const navigation = useNavigation();
+  const {retryJobs, discardJobs, convertToIdentify} = useJobActions();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const retakePhotos = (): void => {
     onRetake();
-    discardJob(job.id);
+    void discardJobs([job.id]);
   };
   const discardScan = (): void => {
     onDiscard();
-    discardJob(job.id);
+    void discardJobs([job.id]);
   };
   return (
     <EmptyState {...description}>
@@ -35,7 +37,7 @@ export function JobInterruptionView({
         <AppButton
           icon="refresh"
           label="Try again"
-          onPress={() => retryJob(job.id)}
+          onPress={() => retryJobs([job.id])}
         />
       )}
       {remedy === 'retake' && (
@@ -48,10 +50,17 @@ export function JobInterruptionView({
         />
       )}
       {remedy === 'identify' && (
-        <AppButton
-          label="Identify & price instead"
-          onPress={() => convertToIdentify(job.id)}
-        />
+        <>
+          <AppButton
+            label="Upgrade"
+            onPress={() => navigation.navigate('Paywall')}
+          />
+          <AppButton
+            variant="secondary"
+            label="Identify & price instead"
+            onPress={() => convertToIdentify([job.id])}
+          />
+        </>
       )}
       {/* Photos that must be retaken have no value, so discarding them needs no confirmation. */}
       <AppButton

@@ -1,6 +1,7 @@
 import {getRetakeAdvice, MESSAGES, type AnalysisKind} from '@mintgauge/core';
 import type {PendingJob} from '../../services/jobs/PendingJob';
 import type {Tone} from '../../theme';
+import {formatTime} from '../../utils/formatters';
 import type {IconName} from '../shared';
 
 export const ANALYSIS_KIND_LABELS: Record<AnalysisKind, string> = {
@@ -15,6 +16,10 @@ export interface JobInterruption {
   icon: IconName;
   tone: Tone;
   remedy: 'wait' | 'retry' | 'retake' | 'identify';
+}
+
+export function formatRetryTime({retryAtMs}: PendingJob): string {
+  return formatTime(new Date(retryAtMs ?? 0).toISOString());
 }
 
 /** Returns null for a job that is running, next in the queue, or successful. */
@@ -54,8 +59,12 @@ export function getJobInterruption(
   ) {
     return {
       title: 'Queued',
-      message:
+      message: [
+        job.error,
         "Your photos are safe on this phone. We'll analyze them as soon as you're connected.",
+      ]
+        .filter(Boolean)
+        .join(' '),
       icon: 'cloud-off-outline',
       tone: 'warning',
       remedy: 'wait',
@@ -66,9 +75,8 @@ export function getJobInterruption(
       return null;
     case 'rate_limited':
       return {
-        title: MESSAGES.rateLimited,
-        message:
-          'Your photos are safe on this phone, and this scan will continue by itself.',
+        title: job.error ?? MESSAGES.rateLimited,
+        message: `Your photos are safe on this phone, and this scan continues by itself at ${formatRetryTime(job)}.`,
         icon: 'timer-sand',
         tone: 'warning',
         remedy: 'wait',

@@ -1,7 +1,7 @@
 import {CATEGORY_LABELS, MESSAGES} from '@mintgauge/core';
 import {memo, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {useThumbnailUri} from '../../hooks/useImageUri';
+import {useImageUri} from '../../hooks/useImageUri';
 import type {CollectionCard} from '../../services/replica/collectionQuery';
 import {getGradeTone} from '../../theme';
 import {formatMoney, formatPrinting} from '../../utils/formatters';
@@ -38,7 +38,7 @@ export const CardRow = memo(
     return (
       <ListRow
         {...getSelectionProps(isSelected)}
-        thumbnailUri={useThumbnailUri(card.thumbnailImageId)}
+        thumbnailUri={useImageUri(card.thumbnailImageId)}
         thumbnailOverlay={
           isSelected !== undefined && (
             <SelectionOverlay isSelected={isSelected} />

@@ -1,7 +1,7 @@
 import {MESSAGES} from '@mintgauge/core';
 import {memo, type ReactElement} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
-import {useThumbnailUri} from '../../hooks/useImageUri';
+import {useImageUri} from '../../hooks/useImageUri';
 import {
   CARD_ASPECT_RATIO,
   createStyleHook,
@@ -19,7 +19,7 @@ import {getSelectionProps, SelectionOverlay} from './SelectionOverlay';
 export const CardTile = memo(
   ({card, isSelected, onPress, onLongPress}: CardItemProps): ReactElement => {
     const styles = useStyles();
-    const uri = useThumbnailUri(card.thumbnailImageId);
+    const uri = useImageUri(card.thumbnailImageId);
     return (
       <Touchable
         {...getSelectionProps(isSelected)}

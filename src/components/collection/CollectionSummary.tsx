@@ -2,8 +2,9 @@ import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import type {CollectionTotals} from '../../services/replica/collectionQuery';
 import {createStyleHook, RADII, SPACING} from '../../theme';
-import {formatCount, formatMoney} from '../../utils/formatters';
+import {formatCount} from '../../utils/formatters';
 import {AppText, Panel} from '../shared';
+import {formatTotalValue} from './formatTotals';
 
 interface CollectionSummaryProps {
   title: string;
@@ -31,7 +32,7 @@ export function CollectionSummary({
           </AppText>
         </View>
       </View>
-      <AppText variant="value">{formatMoney(totalValue)}</AppText>
+      <AppText variant="value">{formatTotalValue(totalValue)}</AppText>
       <AppText variant="caption" color="onSurfaceVariant">
         Based on asking prices
         {unpricedCount > 0 &&

@@ -8,3 +8,8 @@ export function formatTotals(totals: CollectionTotals | undefined): string {
     ? `${countText} · ${formatMoney(totals.totalValue)}`
     : countText;
 }
+
+/** Formats a sum of values, which is a dash until a card has a price. */
+export function formatTotalValue(totalValue: number): string {
+  return totalValue > 0 ? formatMoney(totalValue) : '—';
+}

@@ -1,8 +1,16 @@
 import type {AnalysisKind} from '@mintgauge/core';
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {createStyleHook, FIXED_COLORS, RADII, SPACING} from '../../theme';
 import {ANALYSIS_KIND_LABELS} from '../analyzing/jobStatus';
-import {AppIcon, AppText, ButtonRow, GradientFill, Touchable} from '../shared';
+import {BatchSetupDialog} from '../batch/BatchSetupDialog';
+import {
+  AppButton,
+  AppIcon,
+  AppText,
+  ButtonRow,
+  GradientFill,
+  Touchable,
+} from '../shared';
 import {useStartCapture} from './useStartCapture';
 
 function ScanButton({kind}: {kind: AnalysisKind}): ReactElement {
@@ -30,11 +38,25 @@ function ScanButton({kind}: {kind: AnalysisKind}): ReactElement {
 }
 
 export function ScanActions(): ReactElement {
+  const styles = useStyles();
+  const [isChoosingBatch, setIsChoosingBatch] = useState(false);
   return (
-    <ButtonRow
-      secondary={<ScanButton kind="identify" />}
-      primary={<ScanButton kind="grade" />}
-    />
+    <>
+      <ButtonRow
+        secondary={<ScanButton kind="identify" />}
+        primary={<ScanButton kind="grade" />}
+      />
+      <AppButton
+        variant="text"
+        icon="card-multiple-outline"
+        label="Scan many cards"
+        onPress={() => setIsChoosingBatch(true)}
+        style={styles.batchButton}
+      />
+      {isChoosingBatch && (
+        <BatchSetupDialog onClose={() => setIsChoosingBatch(false)} />
+      )}
+    </>
   );
 }
 
@@ -49,6 +71,7 @@ const useStyles = createStyleHook(({colors}) => ({
     borderRadius: RADII.scanButton,
     overflow: 'hidden',
   },
+  batchButton: {marginTop: -SPACING.xs, marginBottom: -SPACING.sm},
   filled: {backgroundColor: FIXED_COLORS.scanGradient[1]},
   outlined: {borderWidth: 1.5, borderColor: colors.muted},
 }));

@@ -1,28 +1,18 @@
 import {useNavigation} from '@react-navigation/native';
-import {countCreditsLeft, systemClock} from '@mintgauge/core';
-import {useEntitlement} from '../../hooks/useEntitlement';
+import {useCreditsLeft} from '../../hooks/useCreditsLeft';
 import type {StackRoutes} from '../../navigation/routes';
-import {formatDate} from '../../utils/formatters';
-import {useSnackbar} from '../shared';
 
-/** Returns a function that opens Capture, unless the scan is a grade and no credit is left. */
-export function useStartCapture(): (request: StackRoutes['Capture']) => void {
+type CaptureRequest = StackRoutes['Capture'] | StackRoutes['BatchCapture'];
+
+/** Returns a function that opens the camera, or the Paywall when the scan is a grade and no credit is left. */
+export function useStartCapture(): (request: CaptureRequest) => void {
   const navigation = useNavigation();
-  const showSnackbar = useSnackbar();
-  const {data: entitlement} = useEntitlement();
+  const creditsLeft = useCreditsLeft();
   return request => {
-    // A cached entitlement whose period has ended says nothing about the current balance.
-    const isCurrent =
-      entitlement &&
-      Date.parse(entitlement.periodEnd) > systemClock.getNow().getTime();
-    if (
-      request.kind === 'grade' &&
-      isCurrent &&
-      countCreditsLeft(entitlement) === 0
-    ) {
-      showSnackbar(
-        `No grade credits left. They refresh on ${formatDate(entitlement.periodEnd)}.`,
-      );
+    if (request.kind === 'grade' && creditsLeft === 0) {
+      navigation.navigate('Paywall');
+    } else if ('batchId' in request) {
+      navigation.navigate('BatchCapture', request);
     } else {
       navigation.navigate('Capture', request);
     }

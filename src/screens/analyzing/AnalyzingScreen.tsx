@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, type ReactElement} from 'react';
 import {JobProgress} from '../../components/analyzing/JobProgress';
 import {getJobInterruption} from '../../components/analyzing/jobStatus';
@@ -9,21 +10,25 @@ import {
   ScreenHeader,
 } from '../../components/shared';
 import {useIsOnline} from '../../hooks/useIsOnline';
-import {useJob} from '../../hooks/useJobs';
+import {useAwaitJob, useJob} from '../../hooks/useJobs';
 import type {StackScreenProps} from '../../navigation/routes';
+import {getBatchSettings} from '../../services/jobs/groupScans';
 
 export function AnalyzingScreen({
   navigation,
   route,
 }: StackScreenProps<'Analyzing'>): ReactElement {
   const job = useJob(route.params.jobId);
+  useAwaitJob(route.params.jobId);
   const isOnline = useIsOnline();
+  const isFocused = useIsFocused();
   const interruption = job && getJobInterruption(job, isOnline);
   const outcome = job?.outcome;
   const isRegrade = Boolean(job?.cardId);
 
   useEffect(() => {
-    if (outcome?.status === 'ok') {
+    // After an upgrade, the job can finish while the Paywall is still on top.
+    if (isFocused && outcome?.status === 'ok') {
       navigation.replace('Result', {
         cardId: outcome.cardId,
         reportId: outcome.reportId ?? undefined,
@@ -31,7 +36,7 @@ export function AnalyzingScreen({
         mismatchedSubjectName: outcome.mismatchedSubjectName ?? undefined,
       });
     }
-  }, [outcome, isRegrade, navigation]);
+  }, [isFocused, outcome, isRegrade, navigation]);
 
   const continuesUnattended =
     job !== null && (interruption === null || interruption.remedy === 'wait');
@@ -58,10 +63,15 @@ export function AnalyzingScreen({
           job={job}
           interruption={interruption}
           onRetake={() =>
-            navigation.replace('Capture', {
-              kind: job.kind,
-              cardId: job.cardId ?? undefined,
-            })
+            job.batchId
+              ? navigation.replace(
+                  'BatchCapture',
+                  getBatchSettings(job.batchId, job),
+                )
+              : navigation.replace('Capture', {
+                  kind: job.kind,
+                  cardId: job.cardId ?? undefined,
+                })
           }
           onDiscard={navigation.goBack}
         />

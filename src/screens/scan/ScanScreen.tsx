@@ -1,10 +1,10 @@
 import {FlashList} from '@shopify/flash-list';
-import {useMemo, type ReactElement} from 'react';
+import {type ReactElement, useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {CardRow} from '../../components/cards/CardRow';
-import {JobRow} from '../../components/scan/JobRow';
+import {BatchRow} from '../../components/batch/BatchRow';
 import {ScanActions} from '../../components/scan/ScanActions';
 import {ScanHeader} from '../../components/scan/ScanHeader';
+import {ScanRow} from '../../components/scan/ScanRow';
 import {
   EmptyState,
   ErrorState,
@@ -12,26 +12,22 @@ import {
   Screen,
   SectionHeading,
 } from '../../components/shared';
-import {useRecentScans} from '../../hooks/useCollection';
-import {useJobs} from '../../hooks/useJobs';
+import {useInterruptedJobId} from '../../hooks/useJobs';
+import {useRecentScans} from '../../hooks/useScans';
 import type {TabScreenProps} from '../../navigation/routes';
 import {getErrorMessage} from '../../services/api/errors';
-import type {PendingJob} from '../../services/jobs/PendingJob';
-import type {CollectionCard} from '../../services/replica/collectionQuery';
 import {SPACING} from '../../theme';
 
-function isJob(scan: PendingJob | CollectionCard): scan is PendingJob {
-  return 'localImagePaths' in scan;
-}
-
 export function ScanScreen({navigation}: TabScreenProps<'Scan'>): ReactElement {
-  const jobs = useJobs();
-  const {data: cards, error, isSuccess, refetch} = useRecentScans();
-  const scans = useMemo(
-    () => [...[...jobs].reverse(), ...(cards ?? [])],
-    [jobs, cards],
-  );
-  const isEmpty = scans.length === 0;
+  const {entries, query} = useRecentScans();
+  const interruptedJobId = useInterruptedJobId();
+  useEffect(() => {
+    if (interruptedJobId) {
+      navigation.navigate('Analyzing', {jobId: interruptedJobId});
+    }
+  }, [interruptedJobId, navigation]);
+
+  const isEmpty = entries.length === 0;
   return (
     <Screen
       isScrollable={isEmpty}
@@ -42,14 +38,14 @@ export function ScanScreen({navigation}: TabScreenProps<'Scan'>): ReactElement {
         </>
       }
       footer={<ScanActions />}>
-      {isEmpty && error && (
+      {isEmpty && query.isError && (
         <ErrorState
           title="Couldn't load your scans"
-          message={getErrorMessage(error)}
-          onRetry={refetch}
+          message={getErrorMessage(query.error)}
+          onRetry={query.refetch}
         />
       )}
-      {isEmpty && isSuccess && (
+      {isEmpty && query.isSuccess && (
         <EmptyState
           icon="line-scan"
           title="Ready to scan"
@@ -58,9 +54,9 @@ export function ScanScreen({navigation}: TabScreenProps<'Scan'>): ReactElement {
       )}
       {!isEmpty && (
         <FlashList
-          data={scans}
-          keyExtractor={scan => scan.id}
-          getItemType={scan => (isJob(scan) ? 'job' : 'card')}
+          data={entries}
+          keyExtractor={entry => entry.id}
+          getItemType={entry => entry.type}
           // New scans are inserted at the top and must come into view.
           maintainVisibleContentPosition={{disabled: true}}
           contentContainerStyle={styles.list}
@@ -70,18 +66,10 @@ export function ScanScreen({navigation}: TabScreenProps<'Scan'>): ReactElement {
             </View>
           }
           renderItem={({item}) =>
-            isJob(item) ? (
-              <JobRow
-                job={item}
-                onPress={() =>
-                  navigation.navigate('Analyzing', {jobId: item.id})
-                }
-              />
+            item.type === 'batch' ? (
+              <BatchRow batch={item} />
             ) : (
-              <CardRow
-                card={item}
-                onPress={() => navigation.navigate('Result', {cardId: item.id})}
-              />
+              <ScanRow scan={item} />
             )
           }
         />

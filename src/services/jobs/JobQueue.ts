@@ -81,7 +81,7 @@ export class JobQueue {
         imageIds: null,
         failureCount: 0,
         outcome: null,
-        isAwaited: request.batchId === undefined,
+        isAwaited: false,
         isPricePending: false,
         ...this.getWaitingState(request.kind),
       },
@@ -221,12 +221,7 @@ export class JobQueue {
     // Result prices the card of an awaited job.
     const isPricePending =
       outcome.status === 'ok' && !this.store.findJob(job.id)?.isAwaited;
-    await saveProgress({
-      state: 'done',
-      outcome,
-      isPricePending,
-      isAwaited: false,
-    });
+    await saveProgress({state: 'done', outcome, isPricePending});
     // A refused job keeps its photos until it is discarded, to show which card needs another try.
     if (outcome.status === 'ok') {
       await this.store.deletePhotos(job.id);

@@ -53,7 +53,7 @@ export interface PendingJob {
   retryAtMs: number | null;
   /** Set when `state` is "done". */
   outcome: JobOutcome | null;
-  /** True from a single capture until the user leaves its Analyzing screen. */
+  /** True while the job's Analyzing screen is open. */
   isAwaited: boolean;
   /** True from the success of a job that nobody awaits until its card's first price lookup. */
   isPricePending: boolean;
