@@ -46,6 +46,9 @@ export type StackRoutes = {
     /** On a regrade whose photos show another card, that card's name. */
     mismatchedSubjectName?: string;
   };
+  /** A batch exists from its first job. A grade always has backs. */
+  BatchCapture: {batchId: string; kind: AnalysisKind; hasBacks: boolean};
+  BatchReview: {batchId: string};
   CardDetail: {cardId: string};
   Viewer: ViewerTarget & {
     cardId: string;
