@@ -1,60 +1,153 @@
-import {type Category, isSportsCategory, MESSAGES} from '@mintgauge/core';
-import type {CardReading} from './CardReading';
-import type {CardLine, SideReading} from './SideReading';
+import {
+  type CardIdentity,
+  type Category,
+  isSportsCategory,
+  MAX_CANDIDATE_COUNT,
+  MESSAGES,
+} from '@mintgauge/core';
+import type {CardFields, CardReading} from './CardReading';
+import {
+  type Classification,
+  classifyCard,
+  findBestCategory,
+  STRONG_SCORE,
+} from './classifyCard';
+import {readMagicFields} from './games/readMagicFields';
+import {
+  readOtherGameFields,
+  readUnlistedGameFields,
+} from './games/readOtherGameFields';
+import {readPokemonFields} from './games/readPokemonFields';
+import {readYugiohFields} from './games/readYugiohFields';
+import type {SideReading} from './SideReading';
+import {applySlabLabel} from './slab/applySlabLabel';
+import {parseSlabLabel} from './slab/parseSlabLabel';
+import {findAthlete} from './sports/findPlayerNames';
+import {readSportsFields} from './sports/readSportsFields';
 
-const CATEGORY_PATTERNS: [Category, RegExp][] = [
-  ['pokemon', /pok[eé]mon|weakness|retreat|nintendo/i],
-  ['yugioh', /konami|takahashi|atk\s?\/|(spell|trap) ?card/i],
-  ['mtg', /wizards|gathering|deckmaster|creature|artifact|sorcery|mana/i],
-  ['baseball', /baseball|mlb|pitch|outfield|shortstop|rbi/i],
-  ['basketball', /basketball|nba|rebound/i],
-  ['hockey', /hockey|nhl/i],
-  ['soccer', /soccer|uefa|fifa/i],
-  ['football', /football|nfl|touchdown/i],
-];
-const PERSON_NAME_PATTERN = /^\p{Lu}[\p{L}.'-]+( \p{Lu}[\p{L}.'-]+){1,2}$/u;
+const MIN_RULES_LINE_COUNT = 2;
 
-function findNameLine(
-  category: Category,
-  lines: CardLine[],
-): CardLine | undefined {
-  if (!isSportsCategory(category)) {
-    return lines.find(line => line.centerY < 0.12 && line.text.length > 3);
-  }
-  return lines
-    .filter(line => PERSON_NAME_PATTERN.test(line.text))
-    .sort((first, second) => second.heightMm - first.heightMm)[0];
+/** A game card has sentences on its front; a sports or entertainment card has only captions. */
+function hasRulesText(front: SideReading): boolean {
+  return (
+    front.lines.filter(
+      line => line.centerY > 0.5 && /(?: \p{Ll}+,?){3}/u.test(line.text),
+    ).length >= MIN_RULES_LINE_COUNT
+  );
 }
 
-/** Combines the text of a card's sides into its identity. */
+function readGameFields(
+  front: SideReading,
+  {category, scores, otherGame}: Classification,
+): CardFields | null {
+  if (scores[category] < STRONG_SCORE && !hasRulesText(front)) {
+    return null;
+  }
+  if (scores[category] === 0) {
+    return readUnlistedGameFields(front);
+  }
+  switch (category) {
+    case 'pokemon':
+      return readPokemonFields(front);
+    case 'mtg':
+      return readMagicFields(front);
+    case 'yugioh':
+      return readYugiohFields(front);
+    case 'other_tcg':
+      if (otherGame !== null) {
+        return readOtherGameFields(front, otherGame);
+      }
+      return hasRulesText(front) ? readUnlistedGameFields(front) : null;
+    default:
+      return null;
+  }
+}
+
+/** Adds the sport of a well-known athlete to `scores`, and discounts stray game vocabulary. */
+function scoreSportsCard(
+  scores: Record<Category, number>,
+  {names}: CardFields,
+): Record<Category, number> {
+  const athlete = names.length > 0 ? findAthlete(names[0].text) : undefined;
+  return {
+    ...scores,
+    ...(names.length > 0 && {pokemon: 0, mtg: 0, yugioh: 0}),
+    // Less than a strong phrase, since athletes of different sports share names.
+    ...(athlete && {
+      [athlete.category]: scores[athlete.category] + STRONG_SCORE - 0.5,
+    }),
+  };
+}
+
+function createIdentities(
+  fields: CardFields,
+  category: Category,
+): {identity: CardIdentity; candidates: CardIdentity[]} {
+  const sets = fields.setName === null ? fields.likelySets : [];
+  const isYearCertain = sets.every(set => set.year === sets[0].year);
+  const identity = {
+    category,
+    subjectName: fields.names.at(0)?.text ?? MESSAGES.unknownCard,
+    year: fields.year ?? (isYearCertain ? (sets.at(0)?.year ?? null) : null),
+    setName:
+      fields.setName ??
+      fields.setCodes.at(0) ??
+      (sets.length === 1 ? sets[0].name : null),
+    manufacturer: fields.manufacturer,
+    cardNumber: fields.cardNumbers.at(0) ?? null,
+    variant: fields.variant,
+    language: fields.language,
+  };
+  const candidates = sets
+    .slice(0, MAX_CANDIDATE_COUNT)
+    .map(set => ({...identity, setName: set.name, year: set.year}));
+  return {
+    identity,
+    candidates: sets.length > 1 && fields.names.length > 0 ? candidates : [],
+  };
+}
+
+/** Combines the text of a card's sides and slab label into its identity, without a catalog. */
 export function identifyCard(
   front: SideReading,
   back: SideReading | null,
 ): CardReading {
-  const lines = [...front.lines, ...(back?.lines ?? [])];
-  const text = lines.map(line => line.text).join('\n');
-  const category =
-    CATEGORY_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0] ??
-    'other_sport';
-  const nameLine = findNameLine(category, lines);
+  const label = parseSlabLabel(front.labelLines);
+  const classification = classifyCard([
+    ...front.lines,
+    ...(back?.lines ?? []),
+    ...(label ? front.labelLines : []),
+  ]);
+  const gameFields = readGameFields(front, classification);
+  const defaultCategory = gameFields === null ? 'other_sport' : 'other_tcg';
+  const layoutCategory =
+    gameFields === null || isSportsCategory(classification.category)
+      ? defaultCategory
+      : classification.category;
+  const cardFields = gameFields ?? readSportsFields(front, back);
+  const fields =
+    label === null
+      ? cardFields
+      : applySlabLabel(cardFields, label, layoutCategory);
+
+  const categoryScores =
+    gameFields === null
+      ? scoreSportsCard(classification.scores, fields)
+      : classification.scores;
+  const bestCategory = findBestCategory(categoryScores);
+  const {identity, candidates} = createIdentities(
+    fields,
+    categoryScores[bestCategory] > 0 ? bestCategory : defaultCategory,
+  );
   return {
     identification: {
-      category,
-      subjectName:
-        nameLine?.text
-          .toLowerCase()
-          .replace(/(^| )\p{L}/gu, initial => initial.toUpperCase()) ??
-        MESSAGES.unknownCard,
-      year: null,
-      setName: null,
-      manufacturer: null,
-      cardNumber: null,
-      variant: null,
-      language: null,
-      serialNumber: null,
-      slab: null,
-      confidence: (nameLine?.confidence ?? 0) * 0.75,
-      candidates: [],
+      ...identity,
+      serialNumber: fields.serialNumber,
+      slab: label?.slab ?? null,
+      confidence: fields.names.at(0)?.confidence ?? 0,
+      candidates,
     },
+    fields,
+    categoryScores,
   };
 }

@@ -1,4 +1,14 @@
 export * from './CardReading';
+export {STRONG_SCORE} from './classifyCard';
+export {MAGIC_LIST_SET_NAME} from './facts/magicSets';
+export {JAPANESE_POKEMON_SETS} from './facts/pokemonSets';
+export {YUGIOH_SETS} from './facts/yugiohSets';
+export {translatePokemonName} from './games/pokemonNames';
+export {parseYugiohNumber} from './games/readYugiohFields';
 export * from './identifyCard';
 export * from './readCardSide';
-export * from './SideReading';
+export type {CardLine, SideReading} from './SideReading';
+export {findReleaseManufacturer} from './sports/findProduct';
+export {parseSetSize, removeDuplicates} from './text/printedFields';
+export * from './text/textKeys';
+export {LANGUAGES_BY_CODE} from './text/detectLanguage';

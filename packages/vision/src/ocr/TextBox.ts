@@ -29,3 +29,46 @@ export function sliceTextBox(
     length: endOffset - startOffset,
   };
 }
+
+/** Returns the offset of `other`'s centre from that of `box`, along and across the reading direction of `box`. */
+export function measureOffset(
+  box: TextBox,
+  other: TextBox,
+): {along: number; across: number} {
+  const deltaX = other.centerX - box.centerX;
+  const deltaY = other.centerY - box.centerY;
+  const cosine = Math.cos(box.angleRadians);
+  const sine = Math.sin(box.angleRadians);
+  return {
+    along: deltaX * cosine + deltaY * sine,
+    across: deltaY * cosine - deltaX * sine,
+  };
+}
+
+export function isVerticalBox(box: TextBox): boolean {
+  return Math.abs(Math.sin(box.angleRadians)) > Math.SQRT1_2;
+}
+
+/** Tests whether `box` lies on the line of `cover` and overhangs it by less than `tolerance` times its thickness. */
+export function isCoveredBy(
+  box: TextBox,
+  cover: TextBox,
+  tolerance: number,
+): boolean {
+  const {along, across} = measureOffset(cover, box);
+  return (
+    isVerticalBox(box) === isVerticalBox(cover) &&
+    Math.abs(across) < cover.thickness / 4 &&
+    Math.abs(along) + (box.length - cover.length) / 2 <
+      tolerance * cover.thickness
+  );
+}
+
+/** Returns the start of `box`, at most `maxElongation` times as long as it is thick. */
+export function truncateTextBox(box: TextBox, maxElongation: number): TextBox {
+  return sliceTextBox(
+    box,
+    0,
+    Math.min(box.length, maxElongation * box.thickness),
+  );
+}

@@ -7,7 +7,7 @@ export interface ProbabilityMap {
   height: number;
 }
 
-export interface ScoredTextBox extends TextBox {
+interface ScoredTextBox extends TextBox {
   /** Mean probability inside the line's core. */
   score: number;
 }
@@ -20,6 +20,8 @@ const MIN_PIXEL_COUNT = 8;
 const UNCLIP_RATIO = 1.7;
 // The principal axis of a nearly square component is noise.
 const MIN_ORIENTED_ELONGATION = 2.5;
+// A lone digit is taller than wide, but is not a vertical line.
+const MIN_LINE_ELONGATION = 1.7;
 
 /** Returns the pixel indexes of the 4-connected component at `seedIndex` and marks them in `isVisited`. */
 function collectComponent(
@@ -78,8 +80,11 @@ function measureAxisAngle(indexes: number[], width: number): number {
   return angle <= -Math.PI / 4 ? angle + Math.PI : angle;
 }
 
-function fitTextBox(map: ProbabilityMap, indexes: number[]): ScoredTextBox {
-  const angleRadians = measureAxisAngle(indexes, map.width);
+function fitTextBox(
+  map: ProbabilityMap,
+  indexes: number[],
+  angleRadians: number,
+): ScoredTextBox {
   const cosine = Math.cos(angleRadians);
   const sine = Math.sin(angleRadians);
   let [minAlong, maxAlong] = [Infinity, -Infinity];
@@ -113,14 +118,21 @@ function fitTextBox(map: ProbabilityMap, indexes: number[]): ScoredTextBox {
 }
 
 /** Returns one box per text line of a detection map, in map pixels. */
-export function extractTextBoxes(map: ProbabilityMap): ScoredTextBox[] {
+export function extractTextBoxes(map: ProbabilityMap): TextBox[] {
   const isVisited = new Uint8Array(map.data.length);
   const boxes: ScoredTextBox[] = [];
   for (let index = 0; index < map.data.length; index++) {
     if (isVisited[index] === 0 && map.data[index] > PIXEL_THRESHOLD) {
       const indexes = collectComponent(map, isVisited, index);
       if (indexes.length >= MIN_PIXEL_COUNT) {
-        boxes.push(fitTextBox(map, indexes));
+        const box = fitTextBox(
+          map,
+          indexes,
+          measureAxisAngle(indexes, map.width),
+        );
+        const isSingleCharacter =
+          box.length < MIN_LINE_ELONGATION * box.thickness;
+        boxes.push(isSingleCharacter ? fitTextBox(map, indexes, 0) : box);
       }
     }
   }

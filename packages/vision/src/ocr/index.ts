@@ -1,7 +1,6 @@
 export type {RecognizedText} from './decodeCharacters';
 export * from './detectTextBoxes';
-export type {ScoredTextBox} from './extractTextBoxes';
 export * from './recognizeText';
 export * from './TextBox';
 export {sampleTextBox, type TextPlane} from './TextPlane';
-export * from './loadOcrModels';
+export {loadOcrModels} from './ocrModels';

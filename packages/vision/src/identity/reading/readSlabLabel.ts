@@ -1,0 +1,63 @@
+import {
+  computeCardToPhotoHomography,
+  type Point,
+  type QuarterTurns,
+  rotateOutline,
+  transformPoint,
+} from '../../geometry';
+import type {CardOutline, RasterImage} from '../../image';
+import {isVerticalBox} from '../../ocr';
+import type {CardLine} from '../SideReading';
+import {SideReader, type Zone} from './SideReader';
+
+// Every grader's case is about 82 × 135 mm, with the label at one end and the card centred in the rest.
+const LABEL_HALF_WIDTH_MM = 42;
+const LABEL_FAR_EDGE_MM = 88;
+const LABEL_CENTER_MM = 62;
+const PIXELS_PER_MM = 6.5;
+const MIN_LABEL_BOX_COUNT = 3;
+const MAX_LABEL_BOX_COUNT = 18;
+
+function getLabelZone({widthMm, heightMm}: CardOutline): Zone {
+  return {
+    left: 0.5 - LABEL_HALF_WIDTH_MM / widthMm,
+    right: 0.5 + LABEL_HALF_WIDTH_MM / widthMm,
+    top: 0.5 - LABEL_FAR_EDGE_MM / heightMm,
+    bottom: 0,
+  };
+}
+
+function locateLabel(outline: CardOutline): Point {
+  return transformPoint(computeCardToPhotoHomography(outline), {
+    x: outline.widthMm / 2,
+    y: outline.heightMm / 2 - LABEL_CENTER_MM,
+  });
+}
+
+/** Reads the text beyond a short edge of the card, trying the edge nearer the photo's top first. */
+export async function readSlabLabel(
+  photo: RasterImage,
+  cardOutline: CardOutline,
+): Promise<CardLine[]> {
+  const portraitTurns: QuarterTurns[] =
+    cardOutline.heightMm > cardOutline.widthMm ? [0, 2] : [1, 3];
+  const placements = portraitTurns
+    .map(turns => rotateOutline(cardOutline, turns))
+    .map(outline => ({outline, ...locateLabel(outline)}))
+    .filter(({x, y}) => x > 0 && x < photo.width && y > 0 && y < photo.height)
+    .sort((first, second) => first.y - second.y);
+  for (const {outline} of placements) {
+    const reader = new SideReader(photo, outline);
+    const boxes = (
+      await reader.detectBoxes(getLabelZone(outline), PIXELS_PER_MM)
+    ).filter(box => !isVerticalBox(box));
+    if (boxes.length >= MIN_LABEL_BOX_COUNT) {
+      boxes.sort((first, second) => second.thickness - first.thickness);
+      for (const box of boxes.slice(0, MAX_LABEL_BOX_COUNT)) {
+        await reader.readBox(box);
+      }
+      return reader.lines;
+    }
+  }
+  return [];
+}

@@ -1,0 +1,203 @@
+import {
+  type Brand,
+  BRANDS,
+  GENERIC_PRODUCT_WORDS,
+  PRODUCT_LINES,
+  type ProductLine,
+  RELEASE_QUALIFIERS,
+} from '../facts/products';
+import {type CardLine, joinLines, type SideReading} from '../SideReading';
+import {containsPhrase, createPhrase, type Phrase} from '../text/phrases';
+import {findCopyrightOwner} from '../text/printedFields';
+import {computeSimilarity} from '../text/textKeys';
+import {pairAdjacentLines} from './pairAdjacentLines';
+
+export interface Product {
+  setName: string | null;
+  manufacturer: string | null;
+}
+
+interface ProductText {
+  /** Lines of a few words, which can be logos. */
+  logos: Phrase[];
+  /** Copyright, trademark and "from 2024 ..." lines. */
+  legalText: Phrase;
+  allText: Phrase;
+}
+
+const MAX_LOGO_WORD_COUNT = 3;
+const MIN_LOGO_SIMILARITY = 0.75;
+const MIN_FUZZY_LOGO_LENGTH = 5;
+const LEGAL_LINE_PATTERN =
+  /^[^a-z]{0,5}[@&] ?(?:19|20)\d\d|TRADEMARK|COMPANY|RIGHTS|PR(?:IN)?TE?D|CORP|\bINC\b|LLC|\bLTD|COPR|PROPERTIES|TRADING ?CARDS|CHEWING|^FROM (?:TOPPS|20)|TOPPS|PAN[I1]?N|UPPER ?DECK|DONRUSS|FLEER|SKYBOX|(?:19|20)\d\d ?(?:LEAF|SCORE|PINNACLE|PACIFIC|PLAYOFF|PRO ?SET|O-PEE)/i;
+// Script logos and old abbreviations, as OCR reads them.
+const LOGO_SPELLINGS: [RegExp, string][] = [
+  [/^[tl]?[oe0]?pp[s5]\b|\bt[oe]pes\b|T\. ?C\. ?G\b/i, 'Topps'],
+  [/\bO\. ?P\. ?C\b/i, 'O-Pee-Chee'],
+  [/^PR[A-Z0-9]{1,2}M$/, 'Prizm'],
+  [
+    /CERTIFIED ?AUTO|TOPPS ?CERTIFIED|LIMITED ?EDITION|PHOENIX ?(?:SUNS|COYOTES|CARDINALS|MERCURY)/i,
+    '',
+  ],
+];
+const EVIDENCE_SCORES = {legalText: 3, logo: 2, fuzzyLogo: 1, prose: 1};
+
+export function isLegalLine(line: {text: string}): boolean {
+  return LEGAL_LINE_PATTERN.test(line.text.replace(/(?<=[A-Z])0/g, 'O'));
+}
+
+function prepareText(sides: SideReading[]): ProductText {
+  const respellLine = (line: CardLine): CardLine => ({
+    ...line,
+    text: LOGO_SPELLINGS.reduce(
+      (text, [pattern, name]) => text.replace(pattern, ` ${name} `),
+      line.text,
+    )
+      .replace(/(?<=[A-Z]{4})(?=\d\d$)/, ' ')
+      .trim(),
+  });
+  const lines = sides.flatMap(side => side.lines).map(respellLine);
+  return {
+    logos: [...lines, ...sides.flatMap(pairAdjacentLines).map(respellLine)]
+      .filter(
+        line =>
+          line.text.split(/\s+/).length <= MAX_LOGO_WORD_COUNT &&
+          !/\b[a-z]+ [a-z]+/.test(line.text),
+      )
+      .map(line => createPhrase(line.text)),
+    legalText: createPhrase(joinLines(lines.filter(isLegalLine))),
+    allText: createPhrase(joinLines(lines)),
+  };
+}
+
+function scoreMention(
+  name: string,
+  {logos, legalText, allText}: ProductText,
+): number {
+  const phrase = createPhrase(name);
+  if (containsPhrase(legalText, phrase)) {
+    return EVIDENCE_SCORES.legalText;
+  }
+  if (logos.some(logo => containsPhrase(logo, phrase))) {
+    return EVIDENCE_SCORES.logo;
+  }
+  if (
+    phrase.key.length >= MIN_FUZZY_LOGO_LENGTH &&
+    logos.some(
+      logo => computeSimilarity(logo.key, phrase.key) >= MIN_LOGO_SIMILARITY,
+    )
+  ) {
+    return EVIDENCE_SCORES.fuzzyLogo;
+  }
+  return !GENERIC_PRODUCT_WORDS.has(name) && containsPhrase(allText, phrase)
+    ? EVIDENCE_SCORES.prose
+    : 0;
+}
+
+function findBrands(text: ProductText): Brand[] {
+  const brands = BRANDS.map(brand => ({
+    brand,
+    score: scoreMention(brand.name, text),
+  }))
+    .filter(({score}) => score > 0)
+    .sort((first, second) => second.score - first.score)
+    .map(({brand}) => brand);
+  // A Bowman card also names Topps, and a Donruss card Panini or, in the 1980s, Leaf.
+  const subsidiary = brands.find(
+    brand =>
+      brands.some(owner => owner.name === brand.laterOwner?.name) ||
+      (brand.name === 'Donruss' && brands[0].name === 'Leaf'),
+  );
+  return subsidiary ? [subsidiary, ...brands] : brands;
+}
+
+function findProductLine(
+  text: ProductText,
+  brands: Brand[],
+): ProductLine | undefined {
+  const brandNames = brands.flatMap(brand => [
+    brand.name,
+    ...BRANDS.filter(other => other.laterOwner?.name === brand.name).map(
+      other => other.name,
+    ),
+  ]);
+  return PRODUCT_LINES.filter(
+    product => brands.length === 0 || brandNames.includes(product.brandName),
+  )
+    .map(product => ({product, score: scoreMention(product.phrase, text)}))
+    .filter(({score}) => score > 0)
+    .sort(
+      (first, second) =>
+        second.score - first.score ||
+        Number(second.product.brandName === brandNames[0]) -
+          Number(first.product.brandName === brandNames[0]) ||
+        second.product.phrase.length - first.product.phrase.length,
+    )
+    .at(0)?.product;
+}
+
+/** Returns the company that made `brand` in `year`. */
+export function getBrandManufacturer(
+  {name, laterOwner, isMostlyLater}: Brand,
+  year: number | null,
+): string {
+  return laterOwner !== null &&
+    (year === null ? isMostlyLater : year >= laterOwner.firstYear)
+    ? laterOwner.name
+    : name;
+}
+
+function describeProduct(
+  text: ProductText,
+  year: number | null,
+): Product | null {
+  const brands = findBrands(text);
+  const productLine = findProductLine(text, brands);
+  const brand =
+    BRANDS.find(({name}) => name === productLine?.brandName) ?? brands.at(0);
+  if (brand === undefined) {
+    return null;
+  }
+  // Panini has no set that bears its name alone.
+  const baseName =
+    productLine?.setName ?? (brand.name === 'Panini' ? null : brand.name);
+  const qualifier = RELEASE_QUALIFIERS.find(
+    ({phrase}) => scoreMention(phrase, text) >= EVIDENCE_SCORES.logo,
+  );
+  const printedOwner = brands.find(({name}) => name === brand.laterOwner?.name);
+  return {
+    setName:
+      baseName && qualifier ? `${baseName} ${qualifier.suffix}` : baseName,
+    manufacturer: printedOwner?.name ?? getBrandManufacturer(brand, year),
+  };
+}
+
+/** Finds the set and maker of a sports card from its logos and legal lines. */
+export function findProduct(
+  sides: SideReading[],
+  year: number | null,
+): Product {
+  const owner = findCopyrightOwner(
+    sides
+      .flatMap(side => side.lines)
+      .filter(line => !/PROPERTIES|PLAYERS/i.test(line.text)),
+  );
+  return (
+    describeProduct(prepareText(sides), year) ?? {
+      setName: owner,
+      manufacturer: owner,
+    }
+  );
+}
+
+/** Returns the maker of a release with a name such as "Bowman Chrome" or "Select FIFA". */
+export function findReleaseManufacturer(
+  releaseName: string,
+  year: number | null,
+): string | null {
+  const phrase = createPhrase(releaseName);
+  return (
+    describeProduct({logos: [], legalText: phrase, allText: phrase}, year)
+      ?.manufacturer ?? null
+  );
+}
