@@ -1,1 +1,3 @@
+export * from './catalog.schema';
 export * from './identity.schema';
+export * from './suggestions';
