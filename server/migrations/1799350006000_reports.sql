@@ -6,7 +6,8 @@ CREATE TABLE grade_reports (
   -- GradeMeasurements and GradeSummary of @mintgauge/core.
   measurements jsonb NOT NULL,
   summary jsonb NOT NULL,
-  is_owner_adjusted boolean NOT NULL DEFAULT false,
+  -- For a report with centering adjusted by the owner, the measured report whose images it shares.
+  measured_report_id uuid REFERENCES grade_reports ON DELETE CASCADE,
   front_image_id uuid NOT NULL REFERENCES images,
   back_image_id uuid NOT NULL REFERENCES images,
   thumbnail_image_id uuid NOT NULL REFERENCES images,
@@ -14,6 +15,7 @@ CREATE TABLE grade_reports (
   FOREIGN KEY (user_id, card_id) REFERENCES cards (user_id, id) ON DELETE CASCADE ON UPDATE CASCADE
 );
 CREATE INDEX ON grade_reports (card_id, created_at);
+CREATE INDEX ON grade_reports (measured_report_id) WHERE measured_report_id IS NOT NULL;
 CREATE INDEX ON grade_reports (front_image_id);
 CREATE INDEX ON grade_reports (back_image_id);
 CREATE INDEX ON grade_reports (thumbnail_image_id);

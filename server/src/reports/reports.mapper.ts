@@ -11,7 +11,7 @@ export interface ReportRow {
   card_id: string;
   measurements: GradeMeasurements;
   summary: GradeSummary;
-  is_owner_adjusted: boolean;
+  measured_report_id: string | null;
   front_image_id: string;
   back_image_id: string;
   thumbnail_image_id: string;
@@ -28,7 +28,7 @@ export function mapReportRow(
     createdAt: row.created_at.toISOString(),
     ...row.measurements,
     ...row.summary,
-    isOwnerAdjusted: row.is_owner_adjusted,
+    isOwnerAdjusted: row.measured_report_id !== null,
     frontImageId: row.front_image_id,
     backImageId: row.back_image_id,
     frontImageUrl: signImageUrl(row.front_image_id).url,

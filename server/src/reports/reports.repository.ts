@@ -23,7 +23,9 @@ export async function findLatestReportRow(
 
 export function insertReportRow(
   database: Queryable,
-  columns: Omit<ReportRow, 'id' | 'is_owner_adjusted'>,
+  columns: Omit<ReportRow, 'id' | 'measured_report_id'> & {
+    measured_report_id?: string;
+  },
 ): Promise<ReportRow> {
   return insertRow<ReportRow>(database, 'grade_reports', columns);
 }

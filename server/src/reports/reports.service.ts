@@ -13,7 +13,7 @@ import {
   findReportRow,
 } from './reports.repository';
 
-/** Deletes one report and its images. A card that displayed those images takes its latest remaining report's. */
+/** Deletes a report with its images and adjustments. A card that displayed those images takes its latest remaining report's. */
 export function deleteReport(
   {pool, clock}: Dependencies<'pool' | 'clock'>,
   userId: string,
