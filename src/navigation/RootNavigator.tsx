@@ -3,9 +3,11 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useMemo, type ReactElement} from 'react';
 import {Portal} from 'react-native-paper';
 import {useSession} from '../hooks/useSession';
+import {AdjustCenteringScreen} from '../screens/adjust-centering/AdjustCenteringScreen';
 import {AnalyzingScreen} from '../screens/analyzing/AnalyzingScreen';
 import {CaptureScreen} from '../screens/capture/CaptureScreen';
 import {CardDetailScreen} from '../screens/card-detail/CardDetailScreen';
+import {EditIdentificationScreen} from '../screens/edit-identification/EditIdentificationScreen';
 import {ResultScreen} from '../screens/result/ResultScreen';
 import {SignInScreen} from '../screens/sign-in/SignInScreen';
 import {ViewerScreen} from '../screens/viewer/ViewerScreen';
@@ -33,7 +35,16 @@ export function RootNavigator(): ReactElement {
               <Stack.Screen name="Analyzing" component={AnalyzingScreen} />
               <Stack.Screen name="Result" component={ResultScreen} />
               <Stack.Screen name="CardDetail" component={CardDetailScreen} />
-              {/* The swipe-back gesture would compete with panning the image. */}
+              <Stack.Screen
+                name="EditIdentification"
+                component={EditIdentificationScreen}
+              />
+              {/* The swipe-back gesture would compete with dragging on these two screens. */}
+              <Stack.Screen
+                name="AdjustCentering"
+                component={AdjustCenteringScreen}
+                options={{gestureEnabled: false}}
+              />
               <Stack.Screen
                 name="Viewer"
                 component={ViewerScreen}

@@ -34,8 +34,13 @@ export type StackRoutes = {
   Legal: {documentName: 'privacy' | 'terms'};
   DeleteAccount: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  /** `cardId` names an existing card to regrade. */
-  Capture: {kind: AnalysisKind; cardId?: string};
+  Capture: {
+    kind: AnalysisKind;
+    /** An existing card to scan again. */
+    cardId?: string;
+    /** A stored front to reuse, so that only the back is photographed. */
+    frontImageId?: string;
+  };
   Analyzing: {jobId: string};
   Result: {
     cardId: string;
@@ -50,6 +55,8 @@ export type StackRoutes = {
   BatchCapture: {batchId: string; kind: AnalysisKind; hasBacks: boolean};
   BatchReview: {batchId: string};
   CardDetail: {cardId: string};
+  EditIdentification: {cardId: string};
+  AdjustCentering: {cardId: string; reportId: string};
   Viewer: ViewerTarget & {
     cardId: string;
     /** The report whose images and marks to show; the card's own images when omitted. */

@@ -6,7 +6,16 @@ import {Divider} from 'react-native-paper';
 import {useThumbnailUri} from '../../hooks/useImageUri';
 import {FIXED_COLORS, RADII, SPACING} from '../../theme';
 import {EstimatedValue} from '../pricing/EstimatedValue';
-import {AppIcon, AppText, CardThumbnail, Panel, Touchable} from '../shared';
+import {
+  AppButton,
+  AppIcon,
+  AppText,
+  CardThumbnail,
+  Panel,
+  Touchable,
+} from '../shared';
+import {CandidatePicker} from './CandidatePicker';
+import {IdentificationAdvice} from './IdentificationAdvice';
 import {IdentityFields} from './IdentityFields';
 
 const IMAGE_WIDTH = 88;
@@ -36,28 +45,43 @@ function ZoomableThumbnail({card}: {card: Card}): ReactElement {
   );
 }
 
-/** The card's image, name, estimated value and printing. */
+/** The card's image, name, estimated value and printing, with the ways to correct them. */
 export function IdentificationBlock({card}: {card: Card}): ReactElement {
+  const navigation = useNavigation();
   return (
-    <Panel>
-      <View style={styles.summary}>
-        <ZoomableThumbnail card={card} />
-        <View style={styles.summaryText}>
-          <AppText role="heading" variant="title">
-            {card.subjectName}
-          </AppText>
-          <EstimatedValue card={card} />
+    <>
+      <Panel>
+        <View style={styles.summary}>
+          <ZoomableThumbnail card={card} />
+          <View style={styles.summaryText}>
+            <AppText role="heading" variant="title">
+              {card.subjectName}
+            </AppText>
+            <EstimatedValue card={card} />
+          </View>
         </View>
-      </View>
-      <Divider />
-      <IdentityFields card={card} />
-    </Panel>
+        <Divider />
+        <IdentityFields card={card} />
+        <IdentificationAdvice card={card} />
+        <AppButton
+          variant="text"
+          icon="pencil-outline"
+          label="Edit identification"
+          onPress={() =>
+            navigation.navigate('EditIdentification', {cardId: card.id})
+          }
+          style={styles.editButton}
+        />
+      </Panel>
+      {card.candidates.length > 0 && <CandidatePicker card={card} />}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   summary: {flexDirection: 'row', alignItems: 'center', gap: SPACING.lg},
   summaryText: {flex: 1, gap: SPACING.md},
+  editButton: {marginBottom: -SPACING.sm},
   zoomBadge: {
     position: 'absolute',
     right: SPACING.xs,

@@ -5,12 +5,13 @@ import {
   type CenteringPercentages,
   type GradeReport,
 } from '@mintgauge/core';
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Divider} from 'react-native-paper';
 import {createStyleHook, RADII, SPACING} from '../../theme';
 import {SIDE_LABELS} from '../../utils/sides';
-import {AppText, Notice, Section, Tag} from '../shared';
+import {AppButton, AppText, Notice, Section, Tag} from '../shared';
 import {CenteringLegend, CenteringOverlay} from './CenteringOverlay';
 import {OWNER_ADJUSTED_LABEL} from './GradeOverview';
 import {ReportImagePair} from './ReportImagePair';
@@ -63,7 +64,7 @@ function GraderLimits({
   const limits = getCenteringGradeLimits(percentages);
   if (limits.length === 0) {
     return (
-      <Notice message="This card has no border or frame to measure, so its grade comes from corners, edges and surface." />
+      <Notice message="We found no border or frame to measure, so the grade comes from corners, edges and surface. If you can see one, place the lines yourself." />
     );
   }
   return (
@@ -100,6 +101,7 @@ export function CenteringSection({
   report: GradeReport;
 }): ReactElement {
   const styles = useStyles();
+  const navigation = useNavigation();
   const openViewer = useOpenViewer(report);
   return (
     <Section
@@ -131,6 +133,21 @@ export function CenteringSection({
         />
       </View>
       <GraderLimits percentages={report.centeringPercentages} />
+      <AppButton
+        variant="secondary"
+        icon="vector-square-edit"
+        label={
+          report.centeringScore === null
+            ? 'Place the lines'
+            : 'Adjust the lines'
+        }
+        onPress={() =>
+          navigation.navigate('AdjustCentering', {
+            cardId: report.cardId,
+            reportId: report.id,
+          })
+        }
+      />
     </Section>
   );
 }

@@ -1,21 +1,14 @@
 import type {BoundingBox, Card, CardSide, GradeReport} from '@mintgauge/core';
 import {useState, type ReactElement} from 'react';
 import {useImageUri} from '../../hooks/useImageUri';
-import {useIsOnline} from '../../hooks/useIsOnline';
 import type {ViewerOverlay, ViewerTarget} from '../../navigation/routes';
 import {CARD_ASPECT_RATIO} from '../../theme';
 import {getSideImageId, SIDE_LABELS} from '../../utils/sides';
 import {CenteringOverlay} from '../report/CenteringOverlay';
 import {DefectOverlay} from '../report/DefectOverlay';
-import {
-  AppButton,
-  EmptyState,
-  LoadingState,
-  Screen,
-  ScreenHeader,
-  SegmentedControl,
-} from '../shared';
+import {AppButton, Screen, ScreenHeader, SegmentedControl} from '../shared';
 import {DefectStepper} from './DefectStepper';
+import {MissingImage} from './MissingImage';
 import {ZoomableImage} from './ZoomableImage';
 
 const OVERLAY_OPTIONS: readonly {value: ViewerOverlay; label: string}[] = [
@@ -36,18 +29,6 @@ interface CardViewerProps {
   report?: GradeReport;
   initialTarget: ViewerTarget;
   onClose: () => void;
-}
-
-function MissingImage(): ReactElement {
-  return useIsOnline() ? (
-    <LoadingState label="Loading the photo…" />
-  ) : (
-    <EmptyState
-      icon="cloud-off-outline"
-      title="This photo isn't on your phone yet"
-      message="Connect to the internet to see it."
-    />
-  );
 }
 
 export function CardViewer({

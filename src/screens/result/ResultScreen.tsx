@@ -32,11 +32,15 @@ export function ResultScreen({
 
   const card = cardQuery.data;
   const reports = reportsQuery.data;
-  const report = reportId
+  const scanReport = reportId
     ? reports?.find(({id}) => id === reportId)
     : reports?.[0];
-  // A scan of an existing card that produced no report added nothing that could be discarded.
-  const canDiscard = !isRegrade || reportId !== undefined;
+  // A centering adjustment stores a newer report on the same images.
+  const report = reports?.find(
+    ({frontImageId}) => frontImageId === scanReport?.frontImageId,
+  );
+  // A scan of a saved card that produced no report added nothing that could be discarded.
+  const canDiscard = !isRegrade || reportId !== undefined || !card?.savedAt;
 
   return (
     <Screen

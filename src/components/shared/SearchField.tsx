@@ -1,0 +1,77 @@
+import type {ReactElement} from 'react';
+import {TextInput, View} from 'react-native';
+import {
+  createStyleHook,
+  FONT_FAMILIES,
+  RADII,
+  SPACING,
+  TYPOGRAPHY,
+  useAppTheme,
+} from '../../theme';
+import {AppIcon} from './AppIcon';
+import {AppIconButton} from './AppIconButton';
+
+interface SearchFieldProps {
+  /** The name that a screen reader announces. */
+  label: string;
+  placeholder: string;
+  text: string;
+  onChange: (text: string) => void;
+}
+
+export function SearchField({
+  label,
+  placeholder,
+  text,
+  onChange,
+}: SearchFieldProps): ReactElement {
+  const styles = useStyles();
+  const {colors} = useAppTheme();
+  return (
+    <View style={styles.field}>
+      <AppIcon name="magnify" size={20} />
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={placeholder}
+        placeholderTextColor={colors.onSurfaceVariant}
+        value={text}
+        onChangeText={onChange}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="search"
+        style={styles.input}
+      />
+      {text !== '' && (
+        <AppIconButton
+          icon="close-circle"
+          color="onSurfaceVariant"
+          label="Clear search"
+          onPress={() => onChange('')}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({colors}) => ({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.md,
+    borderWidth: 1,
+    borderColor: colors.outlineVariant,
+    borderRadius: RADII.control,
+    backgroundColor: colors.surface,
+  },
+  // A line height moves the text of a single-line input off centre on iOS.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 48,
+    paddingHorizontal: SPACING.sm,
+    fontFamily: FONT_FAMILIES.regular,
+    fontSize: TYPOGRAPHY.body.fontSize,
+    color: colors.onSurface,
+  },
+}));

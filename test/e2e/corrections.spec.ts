@@ -1,0 +1,99 @@
+import {cardIdentitySchema} from '@mintgauge/core';
+import {buildIdentification} from '../support/factories';
+import {
+  expect,
+  getButton,
+  getHeading,
+  getVisibleText,
+  goBack,
+  saveScreenshots,
+  startAnonymously,
+  submitSampleCard,
+  test,
+  waitForResult,
+} from './support';
+
+test('dragging a centering line stores a free report marked as adjusted', async ({
+  page,
+}) => {
+  await startAnonymously(page);
+  await submitSampleCard(page, 'grade');
+  await getButton(page, 'Adjust the lines').click();
+
+  const handle = page.getByRole('slider', {name: 'Left frame'});
+  await handle.hover();
+  const {x, y, width, height} = await handle.boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2 + 30, y + height / 2, {steps: 10});
+  await page.mouse.up();
+  await expect(getVisibleText(page, /^Left-right: 7\d\/2\d$/)).toBeVisible();
+  await saveScreenshots(page, 'adjust-centering');
+
+  await goBack(page);
+  await getButton(page, 'Keep editing').click();
+  await getButton(page, 'Save new report (grade 7)').click();
+  await waitForResult(page);
+  await expect(
+    page.getByRole('img', {name: 'Overall grade 7 out of 10'}),
+  ).toBeVisible();
+  await expect(getVisibleText(page, 'Adjusted by owner').first()).toBeVisible();
+  await goBack(page);
+  await expect(getVisibleText(page, '1 of 2 left')).toBeVisible();
+});
+
+test('choosing a candidate and editing the identification re-price the card without a credit', async ({
+  page,
+  server,
+}) => {
+  const candidates = [{}, {setName: 'Fleer Stickers', cardNumber: '8'}].map(
+    fields => cardIdentitySchema.parse(buildIdentification(fields)),
+  );
+  server.analyzer.enqueueOutcomes(reply => ({
+    ...reply,
+    identification: buildIdentification({candidates}),
+  }));
+  const readPricedCard = async () =>
+    (
+      await server.pool.query(
+        'SELECT set_name, year, variant, language FROM cards WHERE price_checked_at IS NOT NULL',
+      )
+    ).rows[0];
+  await startAnonymously(page);
+  await submitSampleCard(page, 'identify');
+
+  await expect(getHeading(page, 'Is it one of these?')).toBeVisible();
+  await saveScreenshots(page, 'result-candidates');
+  await getButton(page, /Fleer Stickers/).click();
+  await expect(getHeading(page, 'Is it one of these?')).toBeHidden();
+  await expect.poll(readPricedCard).toMatchObject({set_name: 'Fleer Stickers'});
+
+  await getButton(page, 'Edit identification').click();
+  const yearInput = page.getByRole('textbox', {name: 'Year'});
+  await yearInput.fill('87');
+  await getButton(page, 'Save changes').click();
+  await expect(
+    getVisibleText(page, 'Enter a year such as 1999.'),
+  ).toBeVisible();
+  await saveScreenshots(page, 'edit-identification');
+  await yearInput.fill('1987');
+  await page.getByRole('checkbox', {name: 'Autograph'}).click();
+  await page.getByRole('radio', {name: 'Spanish'}).click();
+  await saveScreenshots(page, 'edit-identification-choices');
+  // The button ignores a second tap within the double-tap interval.
+  await expect(async () => {
+    if (await getButton(page, 'Save changes').isVisible()) {
+      await getButton(page, 'Save changes').click({timeout: 1000});
+    }
+    await expect(getHeading(page, 'Result')).toBeVisible({timeout: 1000});
+  }).toPass();
+  await expect
+    .poll(readPricedCard)
+    .toEqual({
+      set_name: 'Fleer Stickers',
+      year: 1987,
+      variant: 'Autograph',
+      language: 'Spanish',
+    });
+  await goBack(page);
+  await expect(getVisibleText(page, '2 of 2 left')).toBeVisible();
+});
