@@ -5,6 +5,8 @@ import {Portal} from 'react-native-paper';
 import {useSession} from '../hooks/useSession';
 import {AdjustCenteringScreen} from '../screens/adjust-centering/AdjustCenteringScreen';
 import {AnalyzingScreen} from '../screens/analyzing/AnalyzingScreen';
+import {BatchCaptureScreen} from '../screens/batch/BatchCaptureScreen';
+import {BatchReviewScreen} from '../screens/batch/BatchReviewScreen';
 import {CaptureScreen} from '../screens/capture/CaptureScreen';
 import {CardDetailScreen} from '../screens/card-detail/CardDetailScreen';
 import {EditIdentificationScreen} from '../screens/edit-identification/EditIdentificationScreen';
@@ -34,6 +36,11 @@ export function RootNavigator(): ReactElement {
               <Stack.Screen name="Capture" component={CaptureScreen} />
               <Stack.Screen name="Analyzing" component={AnalyzingScreen} />
               <Stack.Screen name="Result" component={ResultScreen} />
+              <Stack.Screen
+                name="BatchCapture"
+                component={BatchCaptureScreen}
+              />
+              <Stack.Screen name="BatchReview" component={BatchReviewScreen} />
               <Stack.Screen name="CardDetail" component={CardDetailScreen} />
               <Stack.Screen
                 name="EditIdentification"
