@@ -1,6 +1,7 @@
 import {registerAnalysisRoutes} from './analysis/analysis.routes';
 import {registerAuthRoutes} from './auth/auth.routes';
 import {registerCardRoutes} from './cards/cards.routes';
+import {registerCatalogRoutes} from './catalog/catalog.routes';
 import {registerEntitlementRoutes} from './entitlements/entitlements.routes';
 import {registerFolderRoutes} from './folders/folders.routes';
 import {registerHealthRoutes} from './health/health.routes';
@@ -21,6 +22,7 @@ export const ROUTE_REGISTRARS: readonly RouteRegistrar[] = [
   registerAnalysisRoutes,
   registerAuthRoutes,
   registerCardRoutes,
+  registerCatalogRoutes,
   registerEntitlementRoutes,
   registerFolderRoutes,
   registerHealthRoutes,

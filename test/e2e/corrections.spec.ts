@@ -86,14 +86,12 @@ test('choosing a candidate and editing the identification re-price the card with
     }
     await expect(getHeading(page, 'Result')).toBeVisible({timeout: 1000});
   }).toPass();
-  await expect
-    .poll(readPricedCard)
-    .toEqual({
-      set_name: 'Fleer Stickers',
-      year: 1987,
-      variant: 'Autograph',
-      language: 'Spanish',
-    });
+  await expect.poll(readPricedCard).toEqual({
+    set_name: 'Fleer Stickers',
+    year: 1987,
+    variant: 'Autograph',
+    language: 'Spanish',
+  });
   await goBack(page);
   await expect(getVisibleText(page, '2 of 2 left')).toBeVisible();
 });

@@ -8,6 +8,7 @@ import {
 } from '@mintgauge/vision';
 import type {Pool} from 'pg';
 import workerpool from 'workerpool';
+import {resolveIdentification} from '../catalog/catalog.service';
 import {
   AnalyzerBusyError,
   type AnalyzerReply,
@@ -93,8 +94,10 @@ export function createWorkerPoolAnalyzer({
       return result;
     }
     const {reading, ...analyzedCard} = result;
-    void pool;
-    return {...analyzedCard, identification: reading.identification};
+    const identification = pool
+      ? await resolveIdentification(pool, reading)
+      : reading.identification;
+    return {...analyzedCard, identification};
   }
 
   const startup = getResourceUsage().then(() => undefined);

@@ -1,5 +1,5 @@
 import {availableParallelism} from 'node:os';
-import {parse, resolve} from 'node:path';
+import {parse} from 'node:path';
 import {parseArgs} from 'node:util';
 import {type AnalysisKind, analysisKindSchema} from '@mintgauge/core';
 import pLimit from 'p-limit';
@@ -8,14 +8,10 @@ import {createWorkerPoolAnalyzer} from '../analyzer/createWorkerPoolAnalyzer';
 import {analyzeFiles} from './analyzeFiles';
 import {openCatalogPool} from './openCatalogPool';
 import {type ManifestRow, readManifest} from './readManifest';
+import {resolveArgumentPath} from './resolveArgumentPath';
 
 const USAGE =
   'Usage: npm run analyze -- --kind grade|identify (FRONT [BACK] | --manifest FILE)';
-
-/** npm runs scripts in the project root; INIT_CWD is the directory that the user typed the path in. */
-function resolveArgumentPath(path: string): string {
-  return resolve(process.env.INIT_CWD ?? '', path);
-}
 
 async function parseCommandLine(): Promise<{
   kind: AnalysisKind;
