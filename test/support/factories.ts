@@ -83,6 +83,7 @@ export function buildMeasurements(
 
 export function buildListings(pricesCents: readonly number[]): Listing[] {
   return pricesCents.map((priceCents, index) => ({
+    id: `listing-${index + 1}`,
     title: `1986 Fleer Michael Jordan #57 (listing ${index + 1})`,
     priceCents,
     currency: 'USD',

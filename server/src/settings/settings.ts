@@ -59,7 +59,24 @@ const settingsSchema = z
       .url({protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL'})
       .optional(),
     SUPPORT_EMAIL: z.email('must be an e-mail address').optional(),
+    EBAY_CLIENT_ID: z.string().optional(),
+    EBAY_CLIENT_SECRET: z.string().optional(),
+    /** The base of both the token request and the search request. */
+    EBAY_API_URL: httpUrlSchema.default('https://api.ebay.com'),
+    EBAY_DAILY_CALL_BUDGET: createCountSchema(1).default(5000),
+    EBAY_VERIFICATION_TOKEN: z
+      .string('must be 32 to 80 letters, digits, underscores or hyphens')
+      .regex(/^[\w-]{32,80}$/)
+      .optional(),
   })
+  .refine(
+    settings => !settings.EBAY_CLIENT_ID === !settings.EBAY_CLIENT_SECRET,
+    {
+      path: ['EBAY_CLIENT_SECRET'],
+      error: 'and EBAY_CLIENT_ID must be set together',
+      when: () => true,
+    },
+  )
   .refine(settings => !settings.SMTP_URL || settings.SUPPORT_EMAIL, {
     path: ['SUPPORT_EMAIL'],
     error: 'is required when SMTP_URL is set',
