@@ -1,4 +1,6 @@
+import {writeFile} from 'node:fs/promises';
 import {cardIdentitySchema} from '@mintgauge/core';
+import {importCatalog} from '../../server/src/catalog/import/importCatalog';
 import {buildIdentification} from '../support/factories';
 import {
   expect,
@@ -94,4 +96,33 @@ test('choosing a candidate and editing the identification re-price the card with
   });
   await goBack(page);
   await expect(getVisibleText(page, '2 of 2 left')).toBeVisible();
+});
+
+test('a catalog search result fills the identification form', async ({
+  page,
+  server,
+}, testInfo) => {
+  const catalogPath = testInfo.outputPath('hockey.csv');
+  await writeFile(
+    catalogPath,
+    [
+      'category,subjectName,year,setName,setCode,manufacturer,cardNumber,setSize,rarity',
+      'hockey,Anders Thornby,2021,Larkspur Ice,,Larkspur,14,200,',
+      'hockey,Anders Thornby,2022,Larkspur Rookies,,Larkspur,3,50,',
+    ].join('\n'),
+  );
+  await importCatalog(server.pool, [catalogPath]);
+  await startAnonymously(page);
+  await submitSampleCard(page, 'identify');
+  await getButton(page, 'Edit identification').click();
+
+  await page
+    .getByRole('searchbox', {name: 'Search the catalog'})
+    .pressSequentially('thornb');
+  await expect(getButton(page, /Anders Thornby/)).toHaveCount(2);
+  await saveScreenshots(page, 'edit-identification-search');
+  await getButton(page, /Larkspur Rookies/).click();
+  await getButton(page, 'Save changes').click();
+  await expect(getHeading(page, 'Anders Thornby')).toBeVisible();
+  await expect(getVisibleText(page, /^Larkspur Rookies$/)).toBeVisible();
 });
