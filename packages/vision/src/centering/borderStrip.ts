@@ -1,5 +1,5 @@
 import {CHANNEL_COUNT, type CardImage} from '../image';
-import {clamp} from '../math';
+import {clamp, type LineFit} from '../math';
 
 /** Opposite edges are adjacent, with the start of each axis first. */
 export const BORDER_EDGES = ['left', 'right', 'top', 'bottom'] as const;
@@ -8,8 +8,6 @@ export type BorderEdge = (typeof BORDER_EDGES)[number];
 export const SEGMENT_COUNT = 48;
 /** Segments stop this far from each corner, where rounding would mix in the table. */
 const CORNER_INSET_MM = 2;
-/** The `getSegmentPosition` at which widths are read. It matters for a rotated print; TAG's figures agree best with this one. */
-export const MEASURING_POSITION = -0.6;
 const MIN_DEPTH_MM = -1.5;
 const MAX_DEPTH_MM = 11;
 
@@ -104,4 +102,11 @@ export function getSegmentPosition(
   segmentCount = SEGMENT_COUNT,
 ): number {
   return (2 * segment + 1) / segmentCount - 1;
+}
+
+/** A straight line in a strip: depth in millimetres as a function of `getSegmentPosition`. */
+export type StripLine = LineFit;
+
+export function getLineDepthMm(line: StripLine, position: number): number {
+  return line.intercept + line.slope * position;
 }

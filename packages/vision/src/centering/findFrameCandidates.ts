@@ -1,9 +1,9 @@
 import {resolveModelPath, runModel} from '../inference/onnxRuntime';
 import {computeMean} from '../math';
-import {SEGMENT_COUNT} from './borderStrip';
+import {SEGMENT_COUNT, type StripLine} from './borderStrip';
 import {findModes} from './findModes';
 import type {FrameCandidate} from './FrameCandidate';
-import {refineLineDepth} from './refineLineDepth';
+import {refineLine} from './refineLine';
 import {
   getBinDepthMm,
   sampleStripTensor,
@@ -22,11 +22,19 @@ const MAX_CANDIDATE_COUNT = 6;
 const MODE_RADIUS_BINS = 2;
 const MIN_PROBABILITY = 0.003;
 
+function isInsideCutEdge({
+  cutEdge,
+  frameLine,
+  depthMm,
+}: FrameCandidate): boolean {
+  return depthMm > Math.abs(frameLine.slope - cutEdge.slope);
+}
+
 /** `probabilities` holds the bins of a sharp border, a soft border and a fragment, in that order. */
 function listCandidates(
   probabilities: Float32Array,
   strip: StraightenedStrip,
-  cutDepthMm: number,
+  cutEdge: StripLine,
 ): FrameCandidate[] {
   const [sharp, soft, fragment] = [0, 1, 2].map(kind =>
     probabilities.subarray(kind * GRID.binCount, (kind + 1) * GRID.binCount),
@@ -38,24 +46,26 @@ function listCandidates(
       const computeShare = (kind: Float32Array): number =>
         computeMean(kind.subarray(startBin, endBin)) /
         computeMean(total.subarray(startBin, endBin));
+      const frameLine = refineLine(
+        strip,
+        getBinDepthMm(GRID, meanBin),
+        computeShare(soft) < 0.5,
+      );
       return {
-        depthMm:
-          refineLineDepth(
-            strip,
-            getBinDepthMm(GRID, meanBin),
-            computeShare(soft) < 0.5,
-          ) - cutDepthMm,
+        cutEdge,
+        frameLine,
+        depthMm: frameLine.intercept - cutEdge.intercept,
         probability,
         borderProbability: 1 - computeShare(fragment),
       };
     })
-    .filter(candidate => candidate.depthMm > 0);
+    .filter(isInsideCutEdge);
 }
 
 /** Lists, for each of a card's four strips, the likely positions of the design's outermost element. */
 export async function findFrameCandidates(
   strips: readonly StraightenedStrip[],
-  cutDepthsMm: readonly number[],
+  cutEdges: readonly StripLine[],
 ): Promise<FrameCandidate[][]> {
   const [{data, dims}] = await runModel(
     MODEL_PATH,
@@ -66,7 +76,7 @@ export async function findFrameCandidates(
     listCandidates(
       probabilities.subarray(index * dims[1], (index + 1) * dims[1]),
       strip,
-      cutDepthsMm[index],
+      cutEdges[index],
     ),
   );
 }

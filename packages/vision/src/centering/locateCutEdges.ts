@@ -2,10 +2,9 @@ import {resolveModelPath, runModel} from '../inference/onnxRuntime';
 import {fitRobustLine} from '../math';
 import {
   getSegmentPosition,
-  MEASURING_POSITION,
+  type StripLine,
   type BorderStrip,
 } from './borderStrip';
-import {computeGaussian} from './computeGaussian';
 import {findModes} from './findModes';
 import {
   getBinDepthMm,
@@ -21,14 +20,12 @@ const GRID: StripGrid = {
   firstDepthMm: -1.26,
 };
 const MODE_RADIUS_BINS = 3;
-/** A warped card's edge is curved, so the line is fitted mostly to the part near `MEASURING_POSITION`. */
-const POSITION_SIGMA = 0.6;
-const INLIER_TOLERANCE_MM = 0.15;
+const INLIER_TOLERANCE_MM = 0.25;
 
-/** Returns the depth of each strip's cut edge at `MEASURING_POSITION`, telling the card from its shadow. */
+/** Returns each strip's cut edge, telling the card from its shadow. */
 export async function locateCutEdges(
   strips: readonly BorderStrip[],
-): Promise<number[]> {
+): Promise<StripLine[]> {
   const [{data, dims}] = await runModel(
     MODEL_PATH,
     sampleStripTensor(strips, GRID),
@@ -43,15 +40,17 @@ export async function locateCutEdges(
         1,
         MODE_RADIUS_BINS,
       );
-      const x = getSegmentPosition(row, rowCount) - MEASURING_POSITION;
       return {
-        x,
+        x: getSegmentPosition(row, rowCount),
         y: getBinDepthMm(GRID, mode.meanBin),
-        weight: mode.probability * computeGaussian(x, POSITION_SIGMA),
+        weight: mode.probability,
       };
     });
     return (
-      fitRobustLine(samples, {tolerance: INLIER_TOLERANCE_MM})?.intercept ?? 0
+      fitRobustLine(samples, {tolerance: INLIER_TOLERANCE_MM}) ?? {
+        intercept: 0,
+        slope: 0,
+      }
     );
   });
 }

@@ -1,26 +1,50 @@
-import type {AxisLines, CenteringLines} from '@mintgauge/core';
+import {
+  computeAxisPercentage,
+  type AxisLines,
+  type CenteringLines,
+} from '@mintgauge/core';
 import type {LocatedSide} from '../detection';
 import type {CardImage} from '../image';
-import {BORDER_EDGES, sampleBorderStrip} from './borderStrip';
+import {clamp, findMaximumIndex} from '../math';
+import {
+  BORDER_EDGES,
+  getLineDepthMm,
+  sampleBorderStrip,
+  type StripLine,
+} from './borderStrip';
 import {findFrameCandidates} from './findFrameCandidates';
 import {locateCutEdges} from './locateCutEdges';
 import {selectFrame, type FramePair} from './selectFrame';
 import {straightenStrip} from './straightenStrip';
 
-function convertToAxisLines(
+/** A fifth of the way from each end of an edge. On rotated prints, the worse of these agrees best with TAG's figures. */
+const MEASURING_POSITIONS = [-0.6, 0.6];
+
+/** Returns an axis's four lines at the measuring position where it is most off-center. */
+function readAxisLines(
   [start, end]: FramePair,
-  [startCutMm, endCutMm]: readonly number[],
   {marginPixels, pixelsPerMm}: CardImage,
   axisLength: number,
 ): AxisLines {
-  const convertDepth = (depthMm: number): number =>
-    (marginPixels + depthMm * pixelsPerMm) / axisLength;
-  return {
-    outerStart: convertDepth(startCutMm),
-    innerStart: convertDepth(startCutMm + start.depthMm),
-    innerEnd: 1 - convertDepth(endCutMm + end.depthMm),
-    outerEnd: 1 - convertDepth(endCutMm),
-  };
+  const readings = MEASURING_POSITIONS.map(position => {
+    const getFraction = (line: StripLine): number =>
+      clamp(
+        (marginPixels + getLineDepthMm(line, position) * pixelsPerMm) /
+          axisLength,
+        0,
+        1,
+      );
+    return {
+      outerStart: getFraction(start.cutEdge),
+      innerStart: getFraction(start.frameLine),
+      innerEnd: 1 - getFraction(end.frameLine),
+      outerEnd: 1 - getFraction(end.cutEdge),
+    };
+  });
+  const deviations = readings.map(lines =>
+    Math.abs((computeAxisPercentage(lines) ?? 50) - 50),
+  );
+  return readings[findMaximumIndex(deviations)];
 }
 
 /** Locates the card's edges and its printed frame on both axes. An axis with nothing to measure is null. */
@@ -28,26 +52,14 @@ export async function measureCentering({
   cardImage,
 }: Pick<LocatedSide, 'cardImage'>): Promise<CenteringLines> {
   const strips = BORDER_EDGES.map(edge => sampleBorderStrip(cardImage, edge));
-  const cutDepthsMm = await locateCutEdges(strips);
+  const cutEdges = await locateCutEdges(strips);
   const {leftRight, topBottom} = selectFrame(
-    await findFrameCandidates(strips.map(straightenStrip), cutDepthsMm),
+    await findFrameCandidates(strips.map(straightenStrip), cutEdges),
   );
   return {
     leftRight:
-      leftRight &&
-      convertToAxisLines(
-        leftRight,
-        cutDepthsMm.slice(0, 2),
-        cardImage,
-        cardImage.width,
-      ),
+      leftRight && readAxisLines(leftRight, cardImage, cardImage.width),
     topBottom:
-      topBottom &&
-      convertToAxisLines(
-        topBottom,
-        cutDepthsMm.slice(2),
-        cardImage,
-        cardImage.height,
-      ),
+      topBottom && readAxisLines(topBottom, cardImage, cardImage.height),
   };
 }

@@ -21,6 +21,8 @@ const DISPLACEMENT_PENALTY = 0.12;
 export interface StraightenedStrip extends BorderStrip {
   /** Per segment, how much deeper than their mean the printed lines lie. */
   offsetsMm: Float32Array;
+  /** The linear part of `offsetsMm`, at the end of the edge. */
+  skewMm: number;
   /** Colour steps with their segment's offset subtracted. */
   steps: ColorStep[];
 }
@@ -84,6 +86,7 @@ export function straightenStrip(strip: BorderStrip): StraightenedStrip {
   return {
     ...strip,
     offsetsMm,
+    skewMm,
     steps: steps.map(({segment, depthMm, weight}) => ({
       segment,
       depthMm: depthMm - offsetsMm[segment],

@@ -1,8 +1,8 @@
 import {fitLine} from '../math';
 import {
+  getLineDepthMm,
   getSegmentPosition,
-  MEASURING_POSITION,
-  SEGMENT_COUNT,
+  type StripLine,
 } from './borderStrip';
 import {computeGaussian} from './computeGaussian';
 import type {StraightenedStrip} from './straightenStrip';
@@ -12,16 +12,13 @@ const DEPTH_SIGMA_MM = 0.06;
 const ITERATION_COUNT = 3;
 /** Weight of the initial estimate at each end of the edge; it prevails where few colour steps line up. */
 const ESTIMATE_WEIGHT = 0.25;
-const MEASURING_SEGMENT = Math.floor(
-  (SEGMENT_COUNT * (MEASURING_POSITION + 1)) / 2,
-);
 
-/** Snaps a line of a straightened strip to the sub-pixel colour steps beside it. Returns its depth at `MEASURING_POSITION`. */
-export function refineLineDepth(
-  {steps, offsetsMm}: StraightenedStrip,
+/** Converts a depth in a straightened strip to a line. A sharp line snaps to the sub-pixel colour steps beside it. */
+export function refineLine(
+  {steps, skewMm}: StraightenedStrip,
   estimateMm: number,
   isSharp: boolean,
-): number {
+): StripLine {
   const nearbySteps = steps.filter(
     step => isSharp && Math.abs(step.depthMm - estimateMm) < 5 * DEPTH_SIGMA_MM,
   );
@@ -34,23 +31,13 @@ export function refineLineDepth(
   for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
     const stepSamples = nearbySteps.map(({segment, depthMm, weight}) => {
       const x = getSegmentPosition(segment);
-      return {
-        x,
-        y: depthMm,
-        weight:
-          weight *
-          weight *
-          computeGaussian(
-            depthMm - line.intercept - line.slope * x,
-            DEPTH_SIGMA_MM,
-          ),
-      };
+      const proximity = computeGaussian(
+        depthMm - getLineDepthMm(line, x),
+        DEPTH_SIGMA_MM,
+      );
+      return {x, y: depthMm, weight: weight * weight * proximity};
     });
     line = fitLine([...estimateSamples, ...stepSamples]);
   }
-  return (
-    line.intercept +
-    line.slope * MEASURING_POSITION +
-    offsetsMm[MEASURING_SEGMENT]
-  );
+  return {intercept: line.intercept, slope: line.slope + skewMm};
 }
