@@ -7,7 +7,10 @@ const receiptPartsSchema = z.tuple([
   z.string().min(1),
 ]);
 
-/** Accepts `{store: "dev", receipt: "<plan>:<transactionId>"}` as a purchase of one period, made when first seen. */
+/**
+ * Accepts `{store: "dev", receipt: "<plan>:<transactionId>"}` as a purchase of one period, made when first seen.
+ * Transaction ids that are equal up to a "/" belong to one subscription.
+ */
 export function createDevReceiptVerifier(clock: Clock): ReceiptVerifier {
   const purchaseTimes = new Map<string, Date>();
   return {
@@ -21,7 +24,7 @@ export function createDevReceiptVerifier(clock: Clock): ReceiptVerifier {
       purchaseTimes.set(transactionId, purchasedAt);
       const expiresAt = new Date(purchasedAt.getTime() + CREDIT_PERIOD_MS);
       return {
-        subscriptionId: `dev:${transactionId}`,
+        subscriptionId: `dev:${transactionId.split('/')[0]}`,
         transactionId,
         plan,
         purchasedAt,

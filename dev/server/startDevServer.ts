@@ -27,6 +27,7 @@ const DEFAULT_ENVIRONMENT: Environment = {
   ANALYZER_WORKER_COUNT: String(
     Math.min(MAX_WORKER_COUNT, availableParallelism()),
   ),
+  AUTH_HOURLY_ADDRESS_LIMIT: '100000',
   IMAGE_DIRECTORY: path.join(DATA_DIRECTORY, 'images'),
   LOG_LEVEL: 'warn',
   SUPPORT_EMAIL: 'support@mintgauge.example',

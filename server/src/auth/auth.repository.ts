@@ -2,13 +2,11 @@ import type {User} from '@mintgauge/core';
 import type {Queryable} from '../database/pool';
 import type {Transaction} from '../database/transaction';
 
-/** The tables whose rows move to an account at sign-in. Reports and snapshots follow their cards. */
-const MERGED_TABLE_NAMES = ['folders', 'images', 'cards', 'analyses'];
-
 export interface UserRow {
   id: string;
   email: string | null;
   password_hash: string | null;
+  merged_user_ids: string[] | null;
   created_at: Date;
 }
 
@@ -43,16 +41,27 @@ export async function findUserByEmail(
   return rows[0] ?? null;
 }
 
-/** The lock mode leaves foreign key checks against the row unblocked. */
-export async function findUserForUpdate(
+/**
+ * Locks in id order, so two transactions that each lock two users cannot deadlock.
+ * The lock mode leaves foreign key checks against the rows unblocked.
+ */
+export async function lockUsers(
+  transaction: Transaction,
+  userIds: (string | null)[],
+): Promise<UserRow[]> {
+  const {rows} = await transaction.query<UserRow>(
+    'SELECT * FROM users WHERE id = ANY($1) ORDER BY id FOR NO KEY UPDATE',
+    [userIds],
+  );
+  return rows;
+}
+
+/** Cascades to the user's sessions and records, and releases the images and subscriptions. */
+export async function deleteUser(
   transaction: Transaction,
   userId: string,
-): Promise<UserRow | null> {
-  const {rows} = await transaction.query<UserRow>(
-    'SELECT * FROM users WHERE id = $1 FOR NO KEY UPDATE',
-    [userId],
-  );
-  return rows[0] ?? null;
+): Promise<void> {
+  await transaction.query('DELETE FROM users WHERE id = $1', [userId]);
 }
 
 export async function updateCredentials(
@@ -100,35 +109,9 @@ export async function deleteSession(
   ]);
 }
 
-export async function findAnonymousUserIdForUpdate(
-  transaction: Transaction,
-  tokenHash: Buffer,
-): Promise<string | null> {
-  const {rows} = await transaction.query<{id: string}>(
-    `SELECT id FROM users JOIN sessions ON user_id = id
-     WHERE token_hash = $1 AND email IS NULL FOR UPDATE OF users`,
-    [tokenHash],
-  );
-  return rows[0]?.id ?? null;
-}
-
-/** Moves one user's records to another, and deletes the first user. `transaction` holds both users' locks. */
-export async function mergeUser(
-  transaction: Transaction,
-  sourceUserId: string,
-  targetUserId: string,
+export async function deleteUserSessions(
+  database: Queryable,
+  userId: string,
 ): Promise<void> {
-  const userIds = [sourceUserId, targetUserId];
-  await transaction.query(
-    `DELETE FROM analyses WHERE user_id = $1
-     AND idempotency_key IN (SELECT idempotency_key FROM analyses WHERE user_id = $2)`,
-    userIds,
-  );
-  for (const tableName of MERGED_TABLE_NAMES) {
-    await transaction.query(
-      `UPDATE ${tableName} SET user_id = $2 WHERE user_id = $1`,
-      userIds,
-    );
-  }
-  await transaction.query('DELETE FROM users WHERE id = $1', [sourceUserId]);
+  await database.query('DELETE FROM sessions WHERE user_id = $1', [userId]);
 }

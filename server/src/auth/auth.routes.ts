@@ -1,6 +1,8 @@
 import {
   loginRequestSchema,
   newCredentialsSchema,
+  passwordResetSchema,
+  resetCodeRequestSchema,
   sessionSchema,
 } from '@mintgauge/core';
 import type {ApiInstance} from '../http/ApiInstance';
@@ -13,6 +15,12 @@ import {
   signOut,
 } from './auth.service';
 import {getBearerToken} from './authPolicy';
+import {
+  limitFailedAttempts,
+  limitResetRequests,
+  limitSignUps,
+} from './authThrottles';
+import {requestResetCode, resetPassword} from './passwordReset.service';
 
 export function registerAuthRoutes(
   app: ApiInstance,
@@ -23,29 +31,73 @@ export function registerAuthRoutes(
   app.post(
     '/auth/anonymous',
     {config: {auth: 'public'}, schema: {response}},
-    () => signInAnonymously(dependencies),
+    async request => {
+      await limitSignUps(dependencies, request.ip);
+      return signInAnonymously(dependencies);
+    },
   );
 
   app.post(
     '/auth/login',
     {config: {auth: 'public'}, schema: {body: loginRequestSchema, response}},
     request =>
-      signInWithEmail(dependencies, request.body, getBearerToken(request)),
+      limitFailedAttempts(
+        dependencies,
+        {
+          secretName: 'password',
+          address: request.ip,
+          email: request.body.email,
+        },
+        () =>
+          signInWithEmail(dependencies, request.body, getBearerToken(request)),
+      ),
   );
 
   app.post(
     '/auth/register',
     {config: {auth: 'public'}, schema: {body: newCredentialsSchema, response}},
-    request => registerAccount(dependencies, request.body),
+    async request => {
+      await limitSignUps(dependencies, request.ip);
+      return registerAccount(dependencies, request.body);
+    },
   );
 
   app.post(
     '/auth/link-email',
     {config: {auth: 'user'}, schema: {body: newCredentialsSchema, response}},
-    async request => ({
-      token: getBearerToken(request),
-      user: await linkEmail(dependencies, request.userId, request.body),
-    }),
+    async request => {
+      await limitSignUps(dependencies, request.ip);
+      return {
+        token: getBearerToken(request),
+        user: await linkEmail(dependencies, request.userId, request.body),
+      };
+    },
+  );
+
+  app.post(
+    '/auth/password-reset',
+    {config: {auth: 'public'}, schema: {body: resetCodeRequestSchema}},
+    async ({ip, body}, reply) => {
+      await limitResetRequests(dependencies, {address: ip, email: body.email});
+      await requestResetCode(dependencies, body.email);
+      return reply.status(204).send();
+    },
+  );
+
+  app.post(
+    '/auth/password-reset/confirm',
+    {config: {auth: 'public'}, schema: {body: passwordResetSchema, response}},
+    request =>
+      limitFailedAttempts(
+        dependencies,
+        {
+          secretName: 'reset_code',
+          address: request.ip,
+          email: request.body.email,
+        },
+        () =>
+          resetPassword(dependencies, request.body, getBearerToken(request)),
+      ),
   );
 
   app.post('/auth/logout', {config: {auth: 'user'}}, async (request, reply) => {

@@ -11,26 +11,36 @@ import {getErrorCode, UNIQUE_VIOLATION} from '../database/errorCodes';
 import type {Queryable} from '../database/pool';
 import {runInTransaction, type Transaction} from '../database/transaction';
 import {saveCreditPeriod} from '../entitlements/entitlements.repository';
+import {transferSubscriptions} from '../entitlements/subscriptions.service';
 import {ApiError, createUnauthorizedError} from '../http/ApiError';
 import type {Dependencies} from '../ServerDependencies';
 import {
   deleteSession,
-  findAnonymousUserIdForUpdate,
+  deleteUser,
   findSessionUserId,
   findUserByEmail,
   insertAnonymousUser,
   insertSession,
+  lockUsers,
   mapUserRow,
-  mergeUser,
   updateCredentials,
   type UserRow,
 } from './auth.repository';
+import {moveUserRecords} from './mergeUser.repository';
 import {runInUserTransaction} from './runInUserTransaction';
 
 const TOKEN_BYTES = 32;
 
 function hashToken(token: string): Buffer {
   return createHash('sha256').update(token).digest();
+}
+
+function createCredentialsError(): ApiError {
+  return new ApiError(
+    401,
+    'invalid_credentials',
+    "That e-mail address and password don't match.",
+  );
 }
 
 async function openSession(
@@ -40,7 +50,11 @@ async function openSession(
 ): Promise<Session> {
   const token = randomBytes(TOKEN_BYTES).toString('base64url');
   await insertSession(database, user.id, hashToken(token), now);
-  return {token, user: mapUserRow(user)};
+  return {
+    token,
+    user: mapUserRow(user),
+    mergedUserIds: user.merged_user_ids ?? undefined,
+  };
 }
 
 async function isPasswordCorrect(
@@ -72,7 +86,10 @@ async function createUser(
   now: Date,
 ): Promise<UserRow> {
   const user = await insertAnonymousUser(transaction, now);
-  await saveCreditPeriod(transaction, user.id, openCreditPeriod('free', now));
+  await saveCreditPeriod(transaction, user.id, {
+    period: openCreditPeriod('free', now),
+    activeSubscriptionId: null,
+  });
   return user;
 }
 
@@ -122,30 +139,59 @@ export async function registerAccount(
   });
 }
 
-/** Opens a session. If `currentToken` is an anonymous user's, everything that user owns moves to the account. */
-export async function signInWithEmail(
+interface AccountSignIn {
+  userId: string;
+  /** If this is an anonymous user's token, everything that user owns moves to the account. */
+  currentToken: string;
+  /** Runs under the account's lock, and throws to refuse the sign-in. */
+  authorize(transaction: Transaction, user: UserRow): Promise<void>;
+}
+
+/** Opens a session of an existing account, in one transaction with the merge of an anonymous user. */
+export function signInToAccount(
   {pool, clock}: Dependencies<'pool' | 'clock'>,
-  {email, password}: Credentials,
-  currentToken: string,
+  {userId, currentToken, authorize}: AccountSignIn,
 ): Promise<Session> {
-  const user = await findUserByEmail(pool, email);
-  if (!(await isPasswordCorrect(user, password)) || user === null) {
-    throw new ApiError(
-      401,
-      'invalid_credentials',
-      "That e-mail address and password don't match.",
-    );
-  }
-  // An account is always locked before an anonymous user, so two sign-ins cannot deadlock.
-  return runInUserTransaction(pool, user.id, async transaction => {
-    const anonymousUserId = await findAnonymousUserIdForUpdate(
+  return runInTransaction(pool, async transaction => {
+    const currentUserId = await findSessionUserId(
       transaction,
       hashToken(currentToken),
     );
-    if (anonymousUserId !== null) {
-      await mergeUser(transaction, anonymousUserId, user.id);
+    const users = await lockUsers(transaction, [userId, currentUserId]);
+    const user = users.find(({id}) => id === userId);
+    if (user === undefined) {
+      throw createCredentialsError();
     }
-    return openSession(transaction, user, clock.getNow());
+    await authorize(transaction, user);
+    const now = clock.getNow();
+    const anonymousUser = users.find(({email}) => email === null);
+    if (anonymousUser) {
+      await transferSubscriptions(transaction, anonymousUser.id, userId, now);
+      await moveUserRecords(transaction, anonymousUser.id, userId);
+      await deleteUser(transaction, anonymousUser.id);
+    }
+    return openSession(transaction, user, now);
+  });
+}
+
+export async function signInWithEmail(
+  dependencies: Dependencies<'pool' | 'clock'>,
+  {email, password}: Credentials,
+  currentToken: string,
+): Promise<Session> {
+  const user = await findUserByEmail(dependencies.pool, email);
+  if (!(await isPasswordCorrect(user, password)) || user === null) {
+    throw createCredentialsError();
+  }
+  return signInToAccount(dependencies, {
+    userId: user.id,
+    currentToken,
+    async authorize(_transaction, lockedUser) {
+      // A reset may have replaced the password while it was being verified.
+      if (lockedUser.password_hash !== user.password_hash) {
+        throw createCredentialsError();
+      }
+    },
   });
 }
 

@@ -1,7 +1,7 @@
 import type {Pool} from '../database/pool';
 import {runInTransaction, type Transaction} from '../database/transaction';
 import {createUnauthorizedError} from '../http/ApiError';
-import {findUserForUpdate, type UserRow} from './auth.repository';
+import {lockUsers, type UserRow} from './auth.repository';
 
 /**
  * Runs a transaction that first locks the user's row. Every write to a user's records takes this lock, so
@@ -13,8 +13,8 @@ export function runInUserTransaction<Result>(
   operation: (transaction: Transaction, user: UserRow) => Promise<Result>,
 ): Promise<Result> {
   return runInTransaction(pool, async transaction => {
-    const user = await findUserForUpdate(transaction, userId);
-    if (user === null) {
+    const [user] = await lockUsers(transaction, [userId]);
+    if (user === undefined) {
       throw createUnauthorizedError();
     }
     return operation(transaction, user);

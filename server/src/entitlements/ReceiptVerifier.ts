@@ -1,9 +1,10 @@
-import type {PaidTerm} from '@mintgauge/core';
+import type {StoreTransaction} from '@mintgauge/core';
 
-export interface VerifiedReceipt extends PaidTerm {
+export interface VerifiedReceipt extends StoreTransaction {
+  /** Unique across stores. */
   subscriptionId: string;
-  transactionId: string;
-  purchasedAt: Date;
+  /** The id that this subscription had before a plan change. */
+  previousSubscriptionId?: string;
 }
 
 export interface ReceiptVerifier {
@@ -13,3 +14,8 @@ export interface ReceiptVerifier {
     receipt: string;
   }): Promise<VerifiedReceipt | null>;
 }
+
+/** `ReceiptVerifier.verifyReceipt` for one store. */
+export type StoreVerifier = (
+  receipt: string,
+) => Promise<VerifiedReceipt | null>;

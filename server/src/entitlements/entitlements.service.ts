@@ -1,26 +1,35 @@
 import {
-  advanceCreditPeriod,
+  advanceCreditAccount,
   countCreditsLeft,
+  type CreditAccount,
   type Entitlement,
+  findBestSubscription,
   getPendingPlan,
   PLAN_QUOTAS,
 } from '@mintgauge/core';
 import type {Queryable} from '../database/pool';
 import type {Transaction} from '../database/transaction';
 import {ApiError, createUnauthorizedError} from '../http/ApiError';
-import {findCreditPeriod, saveCreditPeriod} from './entitlements.repository';
+import {findCreditAccount, saveCreditAccount} from './entitlements.repository';
 
-/** Returns the entitlement for the period that contains `now`. */
-export async function getEntitlement(
+/** Returns the user's credit account in the period that contains `now`. */
+export async function getCreditAccount(
   database: Queryable,
   userId: string,
   now: Date,
-): Promise<Entitlement> {
-  const storedPeriod = await findCreditPeriod(database, userId);
-  if (storedPeriod === null) {
+): Promise<CreditAccount> {
+  const storedAccount = await findCreditAccount(database, userId);
+  if (storedAccount === null) {
     throw createUnauthorizedError();
   }
-  const period = advanceCreditPeriod(storedPeriod, now);
+  return advanceCreditAccount(storedAccount, now);
+}
+
+export function mapEntitlement(
+  userId: string,
+  account: CreditAccount,
+): Entitlement {
+  const {period} = account;
   return {
     userId,
     plan: period.plan,
@@ -28,25 +37,37 @@ export async function getEntitlement(
     periodEnd: period.periodEnd.toISOString(),
     gradesUsed: period.gradesUsed,
     gradesAllowed: PLAN_QUOTAS[period.plan],
-    pendingPlan: getPendingPlan(period),
+    pendingPlan: getPendingPlan(
+      period,
+      findBestSubscription(account, period.periodEnd),
+    ),
   };
 }
 
-/** Returns the entitlement, or throws the 402 error when it has no credit left. */
-export async function requireCredit(
+/** Returns the entitlement for the period that contains `now`. */
+export async function getEntitlement(
   database: Queryable,
   userId: string,
   now: Date,
 ): Promise<Entitlement> {
-  const entitlement = await getEntitlement(database, userId, now);
-  if (countCreditsLeft(entitlement) === 0) {
+  return mapEntitlement(userId, await getCreditAccount(database, userId, now));
+}
+
+/** Returns the credit account, or throws the 402 error when it has no credit left. */
+export async function requireCredit(
+  database: Queryable,
+  userId: string,
+  now: Date,
+): Promise<CreditAccount> {
+  const account = await getCreditAccount(database, userId, now);
+  if (countCreditsLeft(mapEntitlement(userId, account)) === 0) {
     throw new ApiError(
       402,
       'no_credit',
       "You've used all your grade credits for this period.",
     );
   }
-  return entitlement;
+  return account;
 }
 
 /** Counts one grade. `transaction` must hold the user's lock, or two grades could both take the last credit. */
@@ -55,11 +76,9 @@ export async function consumeCredit(
   userId: string,
   now: Date,
 ): Promise<void> {
-  const entitlement = await requireCredit(transaction, userId, now);
-  await saveCreditPeriod(transaction, userId, {
-    plan: entitlement.plan,
-    periodStart: new Date(entitlement.periodStart),
-    periodEnd: new Date(entitlement.periodEnd),
-    gradesUsed: entitlement.gradesUsed + 1,
+  const account = await requireCredit(transaction, userId, now);
+  await saveCreditAccount(transaction, userId, {
+    ...account,
+    period: {...account.period, gradesUsed: account.period.gradesUsed + 1},
   });
 }

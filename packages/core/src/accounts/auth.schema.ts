@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {idSchema, timestampSchema} from '../common';
 
 const MAX_EMAIL_LENGTH = 254;
-const MIN_PASSWORD_LENGTH = 8;
+export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 256;
 const EMAIL_MESSAGE = 'Enter a valid e-mail address.';
 
@@ -31,6 +31,23 @@ export const newCredentialsSchema = z.object({
   ),
 });
 
+export const RESET_CODE_LENGTH = 8;
+export const RESET_CODE_LIFETIME_MINUTES = 15;
+
+export const resetCodeRequestSchema = z.object({email: emailSchema});
+export type ResetCodeRequest = z.infer<typeof resetCodeRequestSchema>;
+
+export const passwordResetSchema = newCredentialsSchema.extend({
+  code: z
+    .string()
+    .overwrite(code => code.replace(/\s/g, ''))
+    .length(
+      RESET_CODE_LENGTH,
+      `Enter the ${RESET_CODE_LENGTH}-digit code from the e-mail.`,
+    ),
+});
+export type PasswordReset = z.infer<typeof passwordResetSchema>;
+
 export const userSchema = z.object({
   id: idSchema,
   email: z.string().nullable(),
@@ -39,5 +56,10 @@ export const userSchema = z.object({
 });
 export type User = z.infer<typeof userSchema>;
 
-export const sessionSchema = z.object({token: z.string(), user: userSchema});
+export const sessionSchema = z.object({
+  token: z.string(),
+  user: userSchema,
+  /** The anonymous users that became this account, so a device that missed a sign-in's reply can move their jobs. */
+  mergedUserIds: z.array(idSchema).optional(),
+});
 export type Session = z.infer<typeof sessionSchema>;

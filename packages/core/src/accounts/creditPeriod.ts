@@ -20,6 +20,10 @@ export interface PaidTerm {
   expiresAt: Date;
 }
 
+export function isHigherPlan(plan: Plan, otherPlan: Plan): boolean {
+  return PLAN_QUOTAS[plan] > PLAN_QUOTAS[otherPlan];
+}
+
 export function openCreditPeriod(plan: Plan, periodStart: Date): CreditPeriod {
   const periodEnd = new Date(periodStart.getTime() + CREDIT_PERIOD_MS);
   return {plan, periodStart, periodEnd, gradesUsed: 0};
@@ -49,7 +53,7 @@ export function getPendingPlan(
   paidTerm: PaidTerm | null = null,
 ): Plan | null {
   const nextPlan = getPeriodPlan(period.periodEnd, paidTerm);
-  return PLAN_QUOTAS[nextPlan] < PLAN_QUOTAS[period.plan] ? nextPlan : null;
+  return isHigherPlan(period.plan, nextPlan) ? nextPlan : null;
 }
 
 export function countCreditsLeft(
