@@ -1,4 +1,10 @@
-import type {Credentials, Session, User} from '@mintgauge/core';
+import type {
+  Credentials,
+  PasswordReset,
+  ResetCodeRequest,
+  Session,
+  User,
+} from '@mintgauge/core';
 import {useMutation} from '@tanstack/react-query';
 import {noop} from 'es-toolkit';
 import {useStore} from 'zustand';
@@ -6,7 +12,10 @@ import {useAppServices} from '../context/ServicesContext';
 import type {ApiClient} from '../services/api/ApiClient';
 import {
   createAccount,
+  deleteAccount,
   linkEmail,
+  requestResetCode,
+  resetPassword,
   revokeSession,
   signIn,
   signInAnonymously,
@@ -17,6 +26,14 @@ export function useSession(): {user: User | null; hasExpired: boolean} {
   const {sessionService} = useAppServices();
   const {session, hasExpired} = useStore(sessionService.stateStore);
   return {user: session?.user ?? null, hasExpired};
+}
+
+export function useUser(): User {
+  const {user} = useSession();
+  if (user === null) {
+    throw new Error('useUser requires a signed-in user');
+  }
+  return user;
 }
 
 /** A request whose reply becomes the current session. */
@@ -44,6 +61,22 @@ export function useCreateAccount(): Mutation<Credentials> {
 
 export function useLinkEmail(): Mutation<Credentials> {
   return useSessionMutation(linkEmail);
+}
+
+export function useRequestResetCode(): Mutation<ResetCodeRequest> {
+  const {api} = useAppServices();
+  return useMutation({mutationFn: request => requestResetCode(api, request)});
+}
+
+export function useResetPassword(): Mutation<PasswordReset> {
+  return useSessionMutation(resetPassword);
+}
+
+export function useDeleteAccount(): Mutation<void> {
+  const {api, sessionService} = useAppServices();
+  return useMutation({
+    mutationFn: () => sessionService.endSession(() => deleteAccount(api)),
+  });
 }
 
 /** Also works offline, where the token is deleted without being revoked. */

@@ -2,6 +2,7 @@ import {type Session, sessionSchema} from '@mintgauge/core';
 import {noop} from 'es-toolkit';
 import {createStore} from 'zustand/vanilla';
 import type {KeyValueStorage} from '../platform';
+import {ReceiptStore} from './purchases/ReceiptStore';
 import type {UserServices} from './userServices';
 
 const SESSION_KEY = 'session';
@@ -25,10 +26,13 @@ const SIGNED_OUT = {session: null, userServices: null, hasExpired: false};
 /** Stores the session and opens and closes the signed-in user's services with it. */
 export class SessionService {
   readonly stateStore = createStore<SessionState>(() => SIGNED_OUT);
+  readonly receiptStore: ReceiptStore;
   private token: string | null = null;
   private latestTransition: Promise<void> = Promise.resolve();
 
-  constructor(private readonly dependencies: SessionDependencies) {}
+  constructor(private readonly dependencies: SessionDependencies) {
+    this.receiptStore = new ReceiptStore(dependencies.storage);
+  }
 
   getToken(): string | null {
     return this.token;
@@ -44,14 +48,18 @@ export class SessionService {
     });
   }
 
-  /** Adopts the session that `requestSession` obtains. An anonymous user's jobs move to the new account. */
+  /** Adopts the session that `requestSession` obtains. An anonymous user's jobs and receipt move to the new account. */
   startSession(requestSession: () => Promise<Session>): Promise<void> {
     return this.runTransition(async previous => {
       const session = await requestSession();
       const {storage, transferJobs} = this.dependencies;
       const previousUser = previous.session?.user;
-      if (previousUser?.isAnonymous) {
-        await transferJobs(previousUser.id, session.user.id);
+      const sourceUserIds = (session.mergedUserIds ?? []).concat(
+        previousUser?.isAnonymous ? previousUser.id : [],
+      );
+      for (const sourceUserId of sourceUserIds) {
+        await transferJobs(sourceUserId, session.user.id);
+        await this.receiptStore.transferReceipt(sourceUserId, session.user.id);
       }
       await storage.setItem(SESSION_KEY, JSON.stringify(session));
       if (previousUser?.id === session.user.id) {
@@ -65,12 +73,13 @@ export class SessionService {
     });
   }
 
-  /** Once `revokeOnServer` succeeds, signs out and removes the user's jobs, replica and images. */
+  /** Once `revokeOnServer` succeeds, signs out and removes the user's jobs, receipt, replica and images. */
   endSession(revokeOnServer: () => Promise<void>): Promise<void> {
-    return this.runTransition(async ({userServices}) => {
+    return this.runTransition(async ({session, userServices}) => {
       await revokeOnServer();
       await this.closeSession(false);
-      if (userServices) {
+      if (session && userServices) {
+        await this.receiptStore.deleteUserReceipt(session.user.id);
         const {jobStore} = userServices;
         await jobStore.deleteJobs(jobStore.jobs.map(job => job.id));
         await userServices.deleteReplica();

@@ -1,5 +1,6 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {newCredentialsSchema} from '@mintgauge/core';
+import {noop} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useLinkEmail} from '../../hooks/useSession';
@@ -21,12 +22,11 @@ export function LinkEmailDialog({
   });
   const submitForm = form.handleSubmit(credentials => {
     if (!linkEmail.isPending) {
-      linkEmail.mutate(credentials, {
-        onSuccess: () => {
-          showSnackbar('E-mail linked');
-          onClose();
-        },
-      });
+      // The callbacks of `mutate` would not run, because linking unmounts a prompt that holds this dialog.
+      linkEmail.mutateAsync(credentials).then(() => {
+        showSnackbar('E-mail linked');
+        onClose();
+      }, noop);
     }
   });
   return (

@@ -1,13 +1,26 @@
 import {countCreditsLeft, CREDIT_PERIOD_DAYS} from '@mintgauge/core';
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useEntitlement} from '../../hooks/useEntitlement';
 import {SPACING} from '../../theme';
 import {formatCount, formatDate} from '../../utils/formatters';
-import {formatRemainingCredits, PLAN_LABELS} from '../../utils/plans';
-import {AppText, LoadingState, Meter, Section} from '../shared';
+import {
+  describePendingPlan,
+  formatRemainingCredits,
+  PLAN_LABELS,
+} from '../../utils/plans';
+import {
+  AppButton,
+  AppText,
+  LoadingState,
+  Meter,
+  Notice,
+  Section,
+} from '../shared';
 
 export function PlanSection(): ReactElement {
+  const navigation = useNavigation();
   const {data: entitlement} = useEntitlement();
   if (!entitlement) {
     return (
@@ -17,6 +30,7 @@ export function PlanSection(): ReactElement {
     );
   }
   const {plan, gradesAllowed, gradesUsed, periodEnd} = entitlement;
+  const pendingChange = describePendingPlan(entitlement);
   return (
     <Section title="Plan">
       <View>
@@ -43,6 +57,14 @@ export function PlanSection(): ReactElement {
           </AppText>
         </View>
       </View>
+      {pendingChange && (
+        <Notice icon="calendar-clock" message={pendingChange} />
+      )}
+      <AppButton
+        variant={plan === 'free' ? 'primary' : 'secondary'}
+        label={plan === 'pro' ? 'Change plan' : 'Upgrade'}
+        onPress={() => navigation.navigate('Paywall')}
+      />
     </Section>
   );
 }

@@ -1,28 +1,58 @@
 import type {ReactElement} from 'react';
 import {useJobs} from '../../hooks/useJobs';
-import {useSession, useSignOut} from '../../hooks/useSession';
+import {useSignOut, useUser} from '../../hooks/useSession';
+import {getErrorMessage} from '../../services/api/errors';
 import {formatCount} from '../../utils/formatters';
-import {MutationConfirmDialog} from '../shared';
+import {AppButton, AppDialog, AppText, Notice} from '../shared';
 
-export function SignOutDialog({onClose}: {onClose: () => void}): ReactElement {
-  const {user} = useSession();
+interface SignOutDialogProps {
+  onLinkEmail: () => void;
+  onClose: () => void;
+}
+
+export function SignOutDialog({
+  onLinkEmail,
+  onClose,
+}: SignOutDialogProps): ReactElement {
+  const {isAnonymous} = useUser();
   const signOut = useSignOut();
   const jobCount = useJobs().length;
-  const accountWarning = user?.isAnonymous
-    ? "This account has no e-mail, so you can't sign back in, and its cards will be lost. To keep them, link an e-mail first."
-    : 'Your collection stays in your account.';
-  const jobWarning =
-    jobCount > 0
-      ? ` ${formatCount(jobCount, 'unfinished scan')} will be discarded.`
-      : '';
   return (
-    <MutationConfirmDialog
+    <AppDialog
       title="Sign out?"
-      message={accountWarning + jobWarning}
-      confirmLabel="Sign out"
-      mutation={signOut}
-      input={undefined}
-      onClose={onClose}
-    />
+      onDismiss={onClose}
+      actions={
+        <>
+          <AppButton variant="text" label="Cancel" onPress={onClose} />
+          <AppButton
+            variant={isAnonymous ? 'dangerText' : 'danger'}
+            label="Sign out"
+            isLoading={signOut.isPending}
+            onPress={() => signOut.mutate()}
+          />
+        </>
+      }>
+      <AppText color="onSurfaceVariant">
+        {isAnonymous
+          ? "This account has no e-mail, so you can't sign back in, and its cards will be lost."
+          : 'Your collection stays in your account.'}
+      </AppText>
+      {jobCount > 0 && (
+        <Notice
+          tone="warning"
+          message={`${formatCount(jobCount, 'unfinished scan')} will be discarded.`}
+        />
+      )}
+      {isAnonymous && (
+        <AppButton
+          label="Link an e-mail first"
+          icon="email-plus-outline"
+          onPress={onLinkEmail}
+        />
+      )}
+      {signOut.error && (
+        <Notice tone="error" message={getErrorMessage(signOut.error)} />
+      )}
+    </AppDialog>
   );
 }

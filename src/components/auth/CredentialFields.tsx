@@ -1,12 +1,62 @@
-import type {Credentials} from '@mintgauge/core';
+import {type Credentials, MIN_PASSWORD_LENGTH} from '@mintgauge/core';
 import {useState, type ReactElement} from 'react';
-import type {UseFormReturn} from 'react-hook-form';
+import type {
+  Control,
+  FieldPath,
+  FieldValues,
+  UseFormReturn,
+} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
 import {TextInput} from 'react-native-paper';
 import {MIN_TOUCH_TARGET} from '../../theme';
 import {FormTextField} from '../shared';
 
 export const EMPTY_CREDENTIALS: Credentials = {email: '', password: ''};
+
+export const EMAIL_INPUT_PROPS = {
+  inputMode: 'email',
+  autoComplete: 'email',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+} as const;
+
+interface PasswordFieldProps<Values extends FieldValues> {
+  control: Control<Values>;
+  name: FieldPath<Values>;
+  label: string;
+  isNewPassword: boolean;
+  onSubmit: () => void;
+}
+
+export function PasswordField<Values extends FieldValues>({
+  isNewPassword,
+  onSubmit,
+  ...fieldProps
+}: PasswordFieldProps<Values>): ReactElement {
+  const [isVisible, setIsVisible] = useState(false);
+  return (
+    <FormTextField
+      {...fieldProps}
+      hint={
+        isNewPassword ? `${MIN_PASSWORD_LENGTH} characters or more` : undefined
+      }
+      secureTextEntry={!isVisible}
+      autoComplete={isNewPassword ? 'new-password' : 'current-password'}
+      autoCapitalize="none"
+      autoCorrect={false}
+      returnKeyType="go"
+      onSubmitEditing={onSubmit}
+      right={
+        <TextInput.Icon
+          icon={isVisible ? 'eye-off-outline' : 'eye-outline'}
+          accessibilityLabel={isVisible ? 'Hide password' : 'Show password'}
+          onPress={() => setIsVisible(!isVisible)}
+          style={styles.visibilityButton}
+        />
+      }
+    />
+  );
+}
 
 interface CredentialFieldsProps {
   form: UseFormReturn<Credentials>;
@@ -16,44 +66,24 @@ interface CredentialFieldsProps {
 
 export function CredentialFields({
   form,
-  isNewPassword,
-  onSubmit,
+  ...passwordProps
 }: CredentialFieldsProps): ReactElement {
-  const [isPasswordVisible, setIsPasswordVisible] = useState(false);
   return (
     <>
       <FormTextField
+        {...EMAIL_INPUT_PROPS}
         control={form.control}
         name="email"
         label="E-mail"
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
       />
-      <FormTextField
+      <PasswordField
+        {...passwordProps}
         control={form.control}
         name="password"
         label="Password"
-        secureTextEntry={!isPasswordVisible}
-        autoComplete={isNewPassword ? 'new-password' : 'current-password'}
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="go"
-        onSubmitEditing={onSubmit}
-        right={
-          <TextInput.Icon
-            icon={isPasswordVisible ? 'eye-off-outline' : 'eye-outline'}
-            accessibilityLabel={
-              isPasswordVisible ? 'Hide password' : 'Show password'
-            }
-            onPress={() => setIsPasswordVisible(!isPasswordVisible)}
-            style={styles.visibilityButton}
-          />
-        }
       />
     </>
   );

@@ -1,24 +1,21 @@
-import {useState, type ReactElement} from 'react';
-import {Divider} from 'react-native-paper';
+import type {ReactElement} from 'react';
 import {AppearanceSection} from '../../components/account/AppearanceSection';
-import {LinkEmailDialog} from '../../components/account/LinkEmailDialog';
+import {HelpSection} from '../../components/account/HelpSection';
 import {PlanSection} from '../../components/account/PlanSection';
-import {SignOutDialog} from '../../components/account/SignOutDialog';
+import {SignInSection} from '../../components/account/SignInSection';
+import {SubscriptionSection} from '../../components/account/SubscriptionSection';
 import {
   OfflineBanner,
+  Panel,
   Screen,
   ScreenHeader,
-  Section,
   SettingsRow,
 } from '../../components/shared';
-import {useSession} from '../../hooks/useSession';
+import type {TabScreenProps} from '../../navigation/routes';
 
-export function AccountScreen(): ReactElement {
-  const {user} = useSession();
-  const [openDialog, setOpenDialog] = useState<'linkEmail' | 'signOut' | null>(
-    null,
-  );
-  const closeDialog = (): void => setOpenDialog(null);
+export function AccountScreen({
+  navigation,
+}: TabScreenProps<'Account'>): ReactElement {
   return (
     <Screen
       header={
@@ -28,32 +25,18 @@ export function AccountScreen(): ReactElement {
         </>
       }>
       <PlanSection />
+      <SignInSection />
+      <SubscriptionSection />
       <AppearanceSection />
-      <Section title="Sign-in" isPadded={false}>
-        {user?.email ? (
-          <SettingsRow
-            icon="account-circle-outline"
-            title="Signed in"
-            subtitle={user.email}
-          />
-        ) : (
-          <SettingsRow
-            icon="email-plus-outline"
-            title="Link an e-mail"
-            subtitle="Keep your cards if you change phones"
-            onPress={() => setOpenDialog('linkEmail')}
-          />
-        )}
-        <Divider />
+      <HelpSection />
+      <Panel isPadded={false}>
         <SettingsRow
-          icon="logout"
-          title="Sign out"
+          icon="delete-outline"
+          title="Delete account"
           isDestructive
-          onPress={() => setOpenDialog('signOut')}
+          onPress={() => navigation.navigate('DeleteAccount')}
         />
-      </Section>
-      {openDialog === 'linkEmail' && <LinkEmailDialog onClose={closeDialog} />}
-      {openDialog === 'signOut' && <SignOutDialog onClose={closeDialog} />}
+      </Panel>
     </Screen>
   );
 }

@@ -1,4 +1,10 @@
-import {type Credentials, type Session, sessionSchema} from '@mintgauge/core';
+import {
+  type Credentials,
+  type PasswordReset,
+  type ResetCodeRequest,
+  type Session,
+  sessionSchema,
+} from '@mintgauge/core';
 import type {ApiClient} from './ApiClient';
 
 function requestSession(
@@ -47,4 +53,27 @@ export function linkEmail(
 
 export function revokeSession(api: ApiClient): Promise<void> {
   return api.request({method: 'POST', path: '/auth/logout', isPublic: true});
+}
+
+export function requestResetCode(
+  api: ApiClient,
+  request: ResetCodeRequest,
+): Promise<void> {
+  return api.request({
+    method: 'POST',
+    path: '/auth/password-reset',
+    body: request,
+    isPublic: true,
+  });
+}
+
+export function resetPassword(
+  api: ApiClient,
+  reset: PasswordReset,
+): Promise<Session> {
+  return requestSession(api, '/auth/password-reset/confirm', reset);
+}
+
+export function deleteAccount(api: ApiClient): Promise<void> {
+  return api.request({method: 'DELETE', path: '/account'});
 }
