@@ -51,7 +51,7 @@ export async function createBrowserPlatform(): Promise<Platform> {
     shareSheet: downloadShareSheet,
     pdfRenderer: browserPdfRenderer,
     documentPicker: browserDocumentPicker,
-    billing: createFakeBilling(keyValueStorage),
+    billing: createFakeBilling(keyValueStorage, overlayHost),
     Overlay: overlayHost.Overlay,
   };
 }

@@ -1,3 +1,4 @@
+import {registerAccountRoutes} from './account/account.routes';
 import {registerAnalysisRoutes} from './analysis/analysis.routes';
 import {registerAuthRoutes} from './auth/auth.routes';
 import {registerCardRoutes} from './cards/cards.routes';
@@ -10,6 +11,7 @@ import {registerImageRoutes} from './images/images.routes';
 import {registerPriceRoutes} from './prices/prices.routes';
 import {registerReportRoutes} from './reports/reports.routes';
 import type {ServerDependencies} from './ServerDependencies';
+import {registerSupportRoutes} from './support/support.routes';
 import {registerSyncRoutes} from './sync/sync.routes';
 
 type RouteRegistrar = (
@@ -19,6 +21,7 @@ type RouteRegistrar = (
 
 /** One entry for each feature directory. */
 export const ROUTE_REGISTRARS: readonly RouteRegistrar[] = [
+  registerAccountRoutes,
   registerAnalysisRoutes,
   registerAuthRoutes,
   registerCardRoutes,
@@ -29,5 +32,6 @@ export const ROUTE_REGISTRARS: readonly RouteRegistrar[] = [
   registerImageRoutes,
   registerPriceRoutes,
   registerReportRoutes,
+  registerSupportRoutes,
   registerSyncRoutes,
 ];

@@ -5,6 +5,7 @@ import {getErrorCode} from './database/errorCodes';
 import {explainDatabaseError} from './database/explainDatabaseError';
 import {createPool} from './database/pool';
 import {runMigrations} from './database/runMigrations';
+import {createReceiptVerifier} from './entitlements/stores/createReceiptVerifier';
 import type {ApiInstance} from './http/ApiInstance';
 import {createLogger} from './http/createLogger';
 import {createFileImageStore} from './images/createFileImageStore';
@@ -36,7 +37,7 @@ function createExternalServices(
         ? createSmtpMailer(SMTP_URL, SUPPORT_EMAIL)
         : null,
     marketSource: null,
-    receiptVerifier: null,
+    receiptVerifier: createReceiptVerifier(settings, systemClock),
   };
 }
 

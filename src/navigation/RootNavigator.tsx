@@ -2,16 +2,29 @@ import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useMemo, type ReactElement} from 'react';
 import {Portal} from 'react-native-paper';
+import {SubscriptionMonitor} from '../components/account/SubscriptionMonitor';
 import {useSession} from '../hooks/useSession';
+<<<<<<< Updated upstream
 import {AdjustCenteringScreen} from '../screens/adjust-centering/AdjustCenteringScreen';
+=======
+import {DeleteAccountScreen} from '../screens/account/DeleteAccountScreen';
+import {LegalScreen} from '../screens/account/LegalScreen';
+>>>>>>> Stashed changes
 import {AnalyzingScreen} from '../screens/analyzing/AnalyzingScreen';
 import {BatchCaptureScreen} from '../screens/batch/BatchCaptureScreen';
 import {BatchReviewScreen} from '../screens/batch/BatchReviewScreen';
 import {CaptureScreen} from '../screens/capture/CaptureScreen';
 import {CardDetailScreen} from '../screens/card-detail/CardDetailScreen';
+<<<<<<< Updated upstream
 import {EditIdentificationScreen} from '../screens/edit-identification/EditIdentificationScreen';
+=======
+import {PaywallScreen} from '../screens/paywall/PaywallScreen';
+>>>>>>> Stashed changes
 import {ResultScreen} from '../screens/result/ResultScreen';
+import {AccountSignInScreen} from '../screens/sign-in/AccountSignInScreen';
+import {PasswordResetScreen} from '../screens/sign-in/PasswordResetScreen';
 import {SignInScreen} from '../screens/sign-in/SignInScreen';
+import {SupportScreen} from '../screens/support/SupportScreen';
 import {ViewerScreen} from '../screens/viewer/ViewerScreen';
 import {createNavigationTheme, useAppTheme} from '../theme';
 import type {StackRoutes} from './routes';
@@ -57,11 +70,24 @@ export function RootNavigator(): ReactElement {
                 component={ViewerScreen}
                 options={{animation: 'fade', gestureEnabled: false}}
               />
+              <Stack.Screen name="Paywall" component={PaywallScreen} />
+              <Stack.Screen name="Support" component={SupportScreen} />
+              <Stack.Screen name="Legal" component={LegalScreen} />
+              <Stack.Screen
+                name="AccountSignIn"
+                component={AccountSignInScreen}
+              />
+              <Stack.Screen
+                name="DeleteAccount"
+                component={DeleteAccountScreen}
+              />
             </>
           ) : (
             <Stack.Screen name="SignIn" component={SignInScreen} />
           )}
+          <Stack.Screen name="PasswordReset" component={PasswordResetScreen} />
         </Stack.Navigator>
+        {user && <SubscriptionMonitor />}
       </Portal.Host>
     </NavigationContainer>
   );

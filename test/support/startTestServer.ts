@@ -1,6 +1,7 @@
 import {mkdtemp, readdir, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
+import {createDevReceiptVerifier} from '../../dev/server/createDevReceiptVerifier';
 import {createServer} from '../../server/src/createServer';
 import {createLogger} from '../../server/src/http/createLogger';
 import {createFileImageStore} from '../../server/src/images/createFileImageStore';
@@ -49,7 +50,7 @@ export async function startTestServer({
     pool: database.pool,
     imageStore: createFileImageStore(imageDirectory),
     mailer: null,
-    receiptVerifier: null,
+    receiptVerifier: createDevReceiptVerifier(overrides.clock ?? fakes.clock),
     ...fakes,
     ...overrides,
   };

@@ -1,8 +1,12 @@
+import {sendResetCodeJob} from '../auth/sendResetCode.job';
 import {cleanUpImagesJob} from '../images/cleanUpImages.job';
 import {pruneRateLimitsJob} from '../rateLimits/pruneRateLimits.job';
+import {sendTicketJob} from '../support/sendTicket.job';
 import type {Job} from './Job';
 
 export const JOBS: readonly Job<unknown>[] = [
   cleanUpImagesJob,
   pruneRateLimitsJob,
+  sendResetCodeJob,
+  sendTicketJob,
 ];
