@@ -4,22 +4,16 @@ import {useMemo, type ReactElement} from 'react';
 import {Portal} from 'react-native-paper';
 import {SubscriptionMonitor} from '../components/account/SubscriptionMonitor';
 import {useSession} from '../hooks/useSession';
-<<<<<<< Updated upstream
 import {AdjustCenteringScreen} from '../screens/adjust-centering/AdjustCenteringScreen';
-=======
 import {DeleteAccountScreen} from '../screens/account/DeleteAccountScreen';
 import {LegalScreen} from '../screens/account/LegalScreen';
->>>>>>> Stashed changes
 import {AnalyzingScreen} from '../screens/analyzing/AnalyzingScreen';
 import {BatchCaptureScreen} from '../screens/batch/BatchCaptureScreen';
 import {BatchReviewScreen} from '../screens/batch/BatchReviewScreen';
 import {CaptureScreen} from '../screens/capture/CaptureScreen';
 import {CardDetailScreen} from '../screens/card-detail/CardDetailScreen';
-<<<<<<< Updated upstream
 import {EditIdentificationScreen} from '../screens/edit-identification/EditIdentificationScreen';
-=======
 import {PaywallScreen} from '../screens/paywall/PaywallScreen';
->>>>>>> Stashed changes
 import {ResultScreen} from '../screens/result/ResultScreen';
 import {AccountSignInScreen} from '../screens/sign-in/AccountSignInScreen';
 import {PasswordResetScreen} from '../screens/sign-in/PasswordResetScreen';
