@@ -55,6 +55,7 @@ export type StackRoutes = {
   BatchCapture: {batchId: string; kind: AnalysisKind; hasBacks: boolean};
   BatchReview: {batchId: string};
   CardDetail: {cardId: string};
+  Import: undefined;
   Portfolio: undefined;
   EditIdentification: {cardId: string};
   AdjustCentering: {cardId: string; reportId: string};

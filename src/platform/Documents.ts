@@ -1,7 +1,7 @@
 import type {StoragePath, StoredFile} from './FileSystem';
 
 export interface ShareSheet {
-  /** Offers the file under the last segment of its path. Also resolves when the user dismisses the sheet. */
+  /** Offers the file under the last segment of its path. It takes a copy, and also resolves on dismissal. */
   shareFile(file: StoredFile, options: {title: string}): Promise<void>;
 }
 

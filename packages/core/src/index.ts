@@ -6,3 +6,4 @@ export * from './grading';
 export * from './identity';
 export * from './pricing';
 export * from './sync';
+export * from './transfer';

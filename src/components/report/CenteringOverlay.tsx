@@ -1,17 +1,12 @@
-import type {AxisLines, CenteringLines} from '@mintgauge/core';
+import type {CenteringLines} from '@mintgauge/core';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {FIXED_COLORS, SPACING} from '../../theme';
 import {formatLayoutPercentage} from '../../utils/formatters';
 import {AppText} from '../shared';
+import {CENTERING_LINES} from './reportConstants';
 
 const LINE_WIDTH = 1;
-const LINES: readonly {name: keyof AxisLines; color: string}[] = [
-  {name: 'outerStart', color: FIXED_COLORS.outerLine},
-  {name: 'innerStart', color: FIXED_COLORS.innerLine},
-  {name: 'innerEnd', color: FIXED_COLORS.innerLine},
-  {name: 'outerEnd', color: FIXED_COLORS.outerLine},
-];
 
 /** Draws the card's edges and inner frame over a parent that has the bounds of the report image. */
 export function CenteringOverlay({
@@ -22,7 +17,7 @@ export function CenteringOverlay({
   return (
     <View style={styles.overlay}>
       {leftRight &&
-        LINES.map(({name, color}) => (
+        CENTERING_LINES.map(({name, color}) => (
           <View
             key={name}
             style={[
@@ -36,7 +31,7 @@ export function CenteringOverlay({
           />
         ))}
       {topBottom &&
-        LINES.map(({name, color}) => (
+        CENTERING_LINES.map(({name, color}) => (
           <View
             key={name}
             style={[

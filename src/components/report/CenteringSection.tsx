@@ -13,7 +13,7 @@ import {createStyleHook, RADII, SPACING} from '../../theme';
 import {SIDE_LABELS} from '../../utils/sides';
 import {AppButton, AppText, Notice, Section, Tag} from '../shared';
 import {CenteringLegend, CenteringOverlay} from './CenteringOverlay';
-import {OWNER_ADJUSTED_LABEL} from './GradeOverview';
+import {OWNER_ADJUSTED_LABEL} from './reportConstants';
 import {ReportImagePair} from './ReportImagePair';
 import {useOpenViewer} from './useOpenViewer';
 

@@ -3,19 +3,13 @@ import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {DARK_COLORS, FIXED_COLORS, getGradeTone} from '../../theme';
 import {AppText} from '../shared';
+import {GAUGE_ARC, MAX_GRADE} from './reportConstants';
 
-export const MAX_GRADE = 10;
-
-const SIZE = 116;
-const STROKE_WIDTH = 9;
-const RADIUS = (SIZE - STROKE_WIDTH) / 2;
-/** The dial is three quarters of a circle, open at the bottom. */
-const ARC_LENGTH = 1.5 * Math.PI * RADIUS;
-const END_OFFSET = RADIUS * Math.SQRT1_2;
+const {size: SIZE, length: ARC_LENGTH} = GAUGE_ARC;
 const ARC_PROPS = {
-  d: `M${SIZE / 2 - END_OFFSET} ${SIZE / 2 + END_OFFSET} a${RADIUS} ${RADIUS} 0 1 1 ${2 * END_OFFSET} 0`,
+  d: GAUGE_ARC.path,
   fill: 'none',
-  strokeWidth: STROKE_WIDTH,
+  strokeWidth: GAUGE_ARC.strokeWidth,
   strokeLinecap: 'round',
 } as const;
 
@@ -56,5 +50,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  scale: {position: 'absolute', bottom: STROKE_WIDTH},
+  scale: {position: 'absolute', bottom: GAUGE_ARC.strokeWidth},
 });

@@ -9,9 +9,8 @@ import {StyleSheet, View} from 'react-native';
 import {FIXED_COLORS, getGradeTone, SPACING} from '../../theme';
 import {formatDate, formatGradeRange} from '../../utils/formatters';
 import {AppText, GradientFill, Meter, Notice, Panel} from '../shared';
-import {GradeGauge, MAX_GRADE} from './GradeGauge';
-
-export const OWNER_ADJUSTED_LABEL = 'Adjusted by owner';
+import {GradeGauge} from './GradeGauge';
+import {MAX_GRADE, OWNER_ADJUSTED_LABEL} from './reportConstants';
 
 function SubScore({
   label,

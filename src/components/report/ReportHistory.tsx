@@ -3,7 +3,7 @@ import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {formatDate, formatTime} from '../../utils/formatters';
 import {GradeBadge, RadioRow, Section} from '../shared';
-import {OWNER_ADJUSTED_LABEL} from './GradeOverview';
+import {OWNER_ADJUSTED_LABEL} from './reportConstants';
 import {ReportView} from './ReportView';
 
 interface ReportHistoryProps {
