@@ -45,6 +45,7 @@ export function createSampleMarketSource(clock: Clock): MarketSource {
         .filter(Boolean)
         .join(' ');
       return Array.from({length: LISTING_COUNT}, (_, index) => ({
+        id: `sample-${index + 1}`,
         title: `${title} (sample ${index + 1})`,
         priceCents:
           Math.ceil(typicalDollars * random.nextFloat(0.7, 1.4)) * 100 - 1,

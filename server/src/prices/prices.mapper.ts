@@ -1,4 +1,10 @@
-import {convertFromCents, type PriceSnapshot} from '@mintgauge/core';
+import {
+  type Comparable,
+  convertFromCents,
+  type PriceSnapshot,
+  type PriceSummary,
+} from '@mintgauge/core';
+import type {Listing} from './MarketSource';
 
 export interface SnapshotRow {
   id: string;
@@ -12,6 +18,7 @@ export interface SnapshotRow {
   currency: string;
   source: string;
   is_superseded: boolean;
+  is_withdrawn: boolean;
 }
 
 export function mapSnapshotRow(row: SnapshotRow): PriceSnapshot {
@@ -25,6 +32,24 @@ export function mapSnapshotRow(row: SnapshotRow): PriceSnapshot {
     sampleCount: row.sample_count,
     currency: row.currency,
     source: row.source,
-    isSuperseded: row.is_superseded,
+    isSuperseded: row.is_superseded || row.is_withdrawn,
   };
+}
+
+export function mapSummaryColumns(
+  summary: PriceSummary,
+): Pick<
+  SnapshotRow,
+  'median_cents' | 'low_cents' | 'high_cents' | 'sample_count'
+> {
+  return {
+    median_cents: summary.medianCents,
+    low_cents: summary.lowCents,
+    high_cents: summary.highCents,
+    sample_count: summary.sampleCount,
+  };
+}
+
+export function mapComparable({priceCents, ...listing}: Listing): Comparable {
+  return {...listing, price: convertFromCents(priceCents)};
 }

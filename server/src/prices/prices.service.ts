@@ -1,159 +1,55 @@
 import {
-  amountSchema,
   convertFromCents,
+  type GradedPricesResponse,
   HOUR_MS,
-  MAX_DISPLAYED_COMPARABLES,
-  MESSAGES,
   type PriceResponse,
   summarizePrices,
 } from '@mintgauge/core';
+import {isEqual, isNotNil, range} from 'es-toolkit';
 import {runInUserTransaction} from '../auth/runInUserTransaction';
-import {type CardRow, mapMarketQuery} from '../cards/cards.mapper';
-import {updateCardRow} from '../cards/cards.repository';
+import type {CardRow} from '../cards/cards.mapper';
 import {haveSameMarketQuery, requireCard} from '../cards/cards.service';
-import type {Queryable} from '../database/pool';
-import type {Transaction} from '../database/transaction';
+import {requireFound} from '../http/ApiError';
 import {LOOKUP_LIMIT, runRateLimited} from '../rateLimits/rateLimits.service';
-import type {Dependencies} from '../ServerDependencies';
-import type {Listing} from './MarketSource';
-import {mapSnapshotRow, type SnapshotRow} from './prices.mapper';
-import {
-  findLatestSnapshot,
-  insertSnapshot,
-  listComparables,
-} from './prices.repository';
+import {findReportRow} from '../reports/reports.repository';
+import type {SearchOptions} from './MarketSource';
+import {findLatestSnapshot} from './prices.repository';
+import {type PriceDependencies, searchMarket} from './searchMarket';
+import {buildPriceResponse, recordSearch} from './snapshots.service';
 
 /** How long reading a price repeats "insufficient_data" without another search. */
 const EMPTY_RESULT_LIFETIME_MS = HOUR_MS;
-
-type PriceDependencies = Dependencies<
-  'pool' | 'clock' | 'logger' | 'marketSource'
->;
-
-async function buildPriceResponse(
-  database: Queryable,
-  snapshot: SnapshotRow | null,
-): Promise<PriceResponse> {
-  if (snapshot === null) {
-    return {status: 'insufficient_data'};
-  }
-  const listings = await listComparables(
-    database,
-    snapshot,
-    MAX_DISPLAYED_COMPARABLES,
-  );
-  return {
-    status: 'ok',
-    ...mapSnapshotRow(snapshot),
-    comparables: listings.map(({priceCents, ...listing}) => ({
-      ...listing,
-      price: convertFromCents(priceCents),
-    })),
-  };
-}
-
-/** Returns the listings in the card's currency, or null when the market is unavailable. */
-async function searchMarket(
-  {marketSource, logger}: PriceDependencies,
-  card: CardRow,
-): Promise<Listing[] | null> {
-  if (marketSource === null) {
-    return null;
-  }
-  if (card.subject_name === MESSAGES.unknownCard) {
-    return [];
-  }
-  try {
-    const listings = await marketSource.searchListings(mapMarketQuery(card));
-    return listings.filter(
-      ({currency, priceCents}) =>
-        currency === card.currency &&
-        amountSchema.safeParse(convertFromCents(priceCents)).success,
-    );
-  } catch (error) {
-    logger.warn({err: error}, 'Market search failed');
-    return null;
-  }
-}
-
-/** Stores a search's snapshot and value. With too few listings it returns null, and an earlier value stays. */
-async function recordSearch(
-  transaction: Transaction,
-  card: CardRow,
-  source: string,
-  listings: Listing[],
-  now: Date,
-): Promise<SnapshotRow | null> {
-  const summary = summarizePrices(listings.map(listing => listing.priceCents));
-  await updateCardRow(
-    transaction,
-    card.id,
-    {
-      price_checked_at: now,
-      has_free_price_lookup: false,
-      ...(summary && {
-        estimated_value_cents: summary.medianCents,
-        valued_at: now,
-      }),
-    },
-    now,
-  );
-  if (summary === null) {
-    return null;
-  }
-  const columns = {
-    user_id: card.user_id,
-    card_id: card.id,
-    taken_at: now,
-    median_cents: summary.medianCents,
-    low_cents: summary.lowCents,
-    high_cents: summary.highCents,
-    sample_count: summary.sampleCount,
-    currency: card.currency,
-    source,
-  };
-  return insertSnapshot(transaction, columns, listings);
-}
+const MAX_PSA_GRADE = 10;
 
 /**
  * Searches the market and stores the result, with no rate limit and no connection held during the search.
- * Unless `isRefresh` is set, a snapshot that another request stored meanwhile is returned instead.
+ * Unless `isRefresh` is set, a result that another request stored meanwhile is returned instead.
  */
 export async function priceCard(
   dependencies: PriceDependencies,
   card: CardRow,
   isRefresh: boolean,
+  options?: SearchOptions,
 ): Promise<PriceResponse> {
-  const {pool, clock, marketSource} = dependencies;
-  const listings = await searchMarket(dependencies, card);
-  if (marketSource === null || listings === null) {
+  const {pool, clock} = dependencies;
+  const result = await searchMarket(dependencies, card, options);
+  if (result === null) {
     return {status: 'unavailable'};
   }
   const response = await runInUserTransaction(
     pool,
     card.user_id,
     async transaction => {
-      if (
-        !haveSameMarketQuery(
-          card,
-          await requireCard(transaction, card.user_id, card.id),
-        )
-      ) {
+      const currentCard = await requireCard(transaction, card.user_id, card.id);
+      if (!haveSameMarketQuery(card, currentCard)) {
         return null;
       }
-      const concurrentSnapshot = isRefresh
-        ? null
-        : await findLatestSnapshot(transaction, card.id);
       const snapshot =
-        concurrentSnapshot ??
-        (await recordSearch(
-          transaction,
-          card,
-          marketSource.name,
-          listings,
-          clock.getNow(),
-        ));
-      return buildPriceResponse(transaction, snapshot);
+        isRefresh ||
+        isEqual(card.price_checked_at, currentCard.price_checked_at)
+          ? await recordSearch(transaction, card, result, clock.getNow())
+          : await findLatestSnapshot(transaction, card.id);
+      return buildPriceResponse(transaction, card.id, snapshot);
     },
   );
   // A null response means that the identity was corrected during the search, so the listings are another card's.
@@ -163,23 +59,25 @@ export async function priceCard(
       dependencies,
       await requireCard(pool, card.user_id, card.id),
       isRefresh,
+      options,
     )
   );
 }
 
-function priceCardWithinLimit(
+/** Counts `lookUpPrices` against the user's hourly limit, unless the market is unavailable. */
+function runLookup<Response extends PriceResponse | GradedPricesResponse>(
   dependencies: PriceDependencies,
-  card: CardRow,
-  isRefresh: boolean,
-): Promise<PriceResponse> {
+  userId: string,
+  lookUpPrices: () => Promise<Response>,
+): Promise<Response> {
   return runRateLimited(
     dependencies,
     {
       limit: LOOKUP_LIMIT,
-      subject: card.user_id,
+      subject: userId,
       isCounted: response => response.status !== 'unavailable',
     },
-    () => priceCard(dependencies, card, isRefresh),
+    lookUpPrices,
   );
 }
 
@@ -195,11 +93,13 @@ export async function getPrice(
   const searchAgeMs =
     clock.getNow().getTime() - (card.price_checked_at?.getTime() ?? -Infinity);
   if (snapshot !== null || searchAgeMs < EMPTY_RESULT_LIFETIME_MS) {
-    return buildPriceResponse(pool, snapshot);
+    return buildPriceResponse(pool, cardId, snapshot);
   }
+  const takeSnapshot = (): Promise<PriceResponse> =>
+    priceCard(dependencies, card, false);
   return card.has_free_price_lookup
-    ? priceCard(dependencies, card, false)
-    : priceCardWithinLimit(dependencies, card, false);
+    ? takeSnapshot()
+    : runLookup(dependencies, userId, takeSnapshot);
 }
 
 export async function refreshPrice(
@@ -207,9 +107,63 @@ export async function refreshPrice(
   userId: string,
   cardId: string,
 ): Promise<PriceResponse> {
-  return priceCardWithinLimit(
-    dependencies,
-    await requireCard(dependencies.pool, userId, cardId),
-    true,
+  const card = await requireCard(dependencies.pool, userId, cardId);
+  return runLookup(dependencies, userId, () =>
+    priceCard(dependencies, card, true),
+  );
+}
+
+async function searchGradedPrices(
+  dependencies: PriceDependencies,
+  card: CardRow,
+  grades: number[],
+): Promise<GradedPricesResponse> {
+  const results = await Promise.all(
+    grades.map(grade =>
+      searchMarket(dependencies, {
+        ...card,
+        slab: {company: 'PSA', grade, certificateNumber: null},
+      }),
+    ),
+  );
+  if (!results.every(isNotNil)) {
+    return {status: 'unavailable'};
+  }
+  return {
+    status: 'ok',
+    currency: card.currency,
+    takenAt: dependencies.clock.getNow().toISOString(),
+    source: results[0].source,
+    prices: results.map(({listings}, index) => {
+      const summary = summarizePrices(
+        listings.map(listing => listing.priceCents),
+      );
+      return {
+        grade: grades[index],
+        median: summary && convertFromCents(summary.medianCents),
+        sampleCount: listings.length,
+      };
+    }),
+  };
+}
+
+/** Prices the report's card in PSA slabs. Grades above its range are included, since one may be the break-even grade. */
+export async function getGradedPrices(
+  dependencies: PriceDependencies,
+  userId: string,
+  reportId: string,
+): Promise<GradedPricesResponse> {
+  const {pool} = dependencies;
+  const report = requireFound(
+    await findReportRow(pool, userId, reportId),
+    'report',
+  );
+  const card = await requireCard(pool, userId, report.card_id);
+  const grades = range(
+    Math.floor(report.measurements.psaGradeRange.minGrade),
+    MAX_PSA_GRADE + 1,
+  );
+  return runLookup(dependencies, userId, () =>
+    searchGradedPrices(dependencies, card, grades),
   );
 }

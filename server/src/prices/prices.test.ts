@@ -1,4 +1,4 @@
-import {DAY_MS, MESSAGES} from '@mintgauge/core';
+import {DAY_MS, HOURLY_LOOKUP_LIMIT, MESSAGES} from '@mintgauge/core';
 import {afterAll, beforeEach, expect, onTestFinished, test} from 'vitest';
 import {countUserRows} from '../../../test/support/databaseAssertions';
 import {buildListings} from '../../../test/support/factories';
@@ -9,15 +9,23 @@ const server = await startTestServer();
 const {marketSource} = server;
 let user;
 let cardPath;
+let gradedPricesPath;
 beforeEach(async () => {
   marketSource.resetState();
   user = await createTestUser(server);
-  cardPath = `/cards/${(await user.scanCard('grade')).card.id}`;
+  const {card, report} = await user.scanCard('grade');
+  cardPath = `/cards/${card.id}`;
+  gradedPricesPath = `/reports/${report.id}/graded-prices`;
 });
 afterAll(() => server.close());
 
 const requestPrice = async method =>
   (await user.sendRequest(method, `${cardPath}/price`)).body;
+const requestExclusion = (method, listingNumber, client = user) =>
+  client.sendRequest(
+    method,
+    `${cardPath}/price/exclusions/listing-${listingNumber}`,
+  );
 const getCard = async () => (await user.sendRequest('GET', cardPath)).body;
 const countSnapshots = () =>
   countUserRows(server, 'price_snapshots', user.userId);
@@ -134,4 +142,102 @@ test('prices are unavailable without a market source', async () => {
   user = await createTestUser(bareServer);
   cardPath = `/cards/${(await user.scanCard()).card.id}`;
   expect(await requestPrice('GET')).toEqual({status: 'unavailable'});
+});
+
+test('an exclusion changes the value in place, outlasts a refresh and can be undone', async () => {
+  const {takenAt} = await requestPrice('GET');
+  server.clock.advanceTime(DAY_MS);
+  await requestExclusion('PUT', 1);
+  const {body} = await requestExclusion('PUT', 1);
+  const expectedPrice = {
+    median: 150,
+    sampleCount: 11,
+    excludedComparables: [{id: 'listing-1', price: 140}],
+  };
+  expect(body).toMatchObject({...expectedPrice, takenAt});
+  expect(body.comparables.map(({price}) => price)).not.toContain(140);
+  expect(await getCard()).toMatchObject({
+    estimatedValue: 150,
+    valuedAt: takenAt,
+  });
+  expect(await countSnapshots()).toBe(1);
+
+  expect(await requestPrice('POST')).toMatchObject(expectedPrice);
+  const restoredPrice = (await requestExclusion('DELETE', 1)).body;
+  expect(restoredPrice).toMatchObject({median: 145, sampleCount: 12});
+  expect(restoredPrice.excludedComparables).toBeUndefined();
+  expect(marketSource.queries).toHaveLength(2);
+});
+
+test.each([
+  [false, {status: 'insufficient_data'}, null],
+  [true, {status: 'ok', median: 145, comparables: []}, 145],
+])(
+  'an exclusion that leaves two listings withdraws the snapshot (hasEarlierSnapshot=%s)',
+  async (hasEarlierSnapshot, expectedPrice, expectedValue) => {
+    if (hasEarlierSnapshot) {
+      await requestPrice('GET');
+    }
+    marketSource.enqueueOutcomes(buildListings([100, 200, 300]));
+    await requestPrice('POST');
+    expect((await requestExclusion('PUT', 3)).body).toMatchObject({
+      ...expectedPrice,
+      excludedComparables: [{price: 3}],
+    });
+    expect((await getCard()).estimatedValue).toBe(expectedValue);
+    const {priceSnapshots} = (await user.sendRequest('GET', '/sync')).body;
+    expect(priceSnapshots.find(({median}) => median === 2).isSuperseded).toBe(
+      true,
+    );
+    expect((await requestExclusion('DELETE', 3)).body.median).toBe(2);
+  },
+);
+
+test('a corrected identification clears the exclusions', async () => {
+  await requestPrice('GET');
+  await requestExclusion('PUT', 1);
+  await user.sendRequest('PATCH', cardPath, {variant: 'Glossy'});
+  expect((await requestPrice('GET')).sampleCount).toBe(12);
+});
+
+test("an unknown listing and another user's card or report answer 404", async () => {
+  await requestPrice('GET');
+  const otherUser = await createTestUser(server);
+  const replies = await Promise.all([
+    requestExclusion('PUT', 99),
+    requestExclusion('PUT', 1, otherUser),
+    otherUser.sendRequest('GET', gradedPricesPath),
+  ]);
+  expect(replies.map(({body}) => body.error.code)).toEqual([
+    'listing_not_found',
+    'card_not_found',
+    'report_not_found',
+  ]);
+});
+
+test('graded prices have no median under three listings, store nothing and are unavailable after any failure', async () => {
+  marketSource.enqueueOutcomes(buildListings([100, 200]));
+  expect(
+    (await user.sendRequest('GET', gradedPricesPath)).body.prices.slice(0, 2),
+  ).toEqual([
+    {grade: 7, median: null, sampleCount: 2},
+    {grade: 8, median: 145, sampleCount: 12},
+  ]);
+  expect(await countSnapshots()).toBe(0);
+  marketSource.enqueueOutcomes(new Error('timeout'));
+  expect((await user.sendRequest('GET', gradedPricesPath)).body).toEqual({
+    status: 'unavailable',
+  });
+});
+
+test('refreshes and graded prices share the hourly limit, and exclusions are exempt', async () => {
+  await requestPrice('POST');
+  for (let lookupCount = 1; lookupCount < HOURLY_LOOKUP_LIMIT; lookupCount++) {
+    expect((await user.sendRequest('GET', gradedPricesPath)).status).toBe(200);
+  }
+  expect((await user.sendRequest('GET', gradedPricesPath)).status).toBe(429);
+  expect((await requestPrice('POST')).error.message).toBe(
+    'Slow down — try again in a few minutes.',
+  );
+  expect((await requestExclusion('PUT', 1)).status).toBe(200);
 });

@@ -1,0 +1,72 @@
+import {convertToCents} from '../common';
+import type {GradeRange} from '../grading';
+import type {GradedPrice} from './price.schema';
+
+export interface GradingOutcome extends GradedPrice {
+  /** The slab's price less the ungraded price and the fees; null when either price is missing. */
+  gainCents: number | null;
+}
+
+export interface GradingOutlook {
+  /** The grades of the estimated range, in ascending order. */
+  outcomes: GradingOutcome[];
+  /** Over the estimated range; "unknown" when any of its prices is missing. */
+  verdict: 'gain' | 'mixed' | 'loss' | 'unknown';
+  /** The lowest grade from which grading pays, possibly above the range; "none" when even a 10 loses. */
+  breakEvenGrade: number | 'none' | 'unknown';
+}
+
+function findBreakEvenGrade(
+  outcomes: readonly GradingOutcome[],
+): GradingOutlook['breakEvenGrade'] {
+  let breakEvenGrade: number | 'none' = 'none';
+  for (const {grade, gainCents} of [...outcomes].reverse()) {
+    if (gainCents === null) {
+      return 'unknown';
+    }
+    if (gainCents < 0) {
+      break;
+    }
+    breakEvenGrade = grade;
+  }
+  return breakEvenGrade;
+}
+
+function getVerdict(
+  outcomes: readonly GradingOutcome[],
+): GradingOutlook['verdict'] {
+  const gainsCents = outcomes.flatMap(({gainCents}) => gainCents ?? []);
+  if (gainsCents.length === 0 || gainsCents.length < outcomes.length) {
+    return 'unknown';
+  }
+  if (Math.min(...gainsCents) >= 0) {
+    return 'gain';
+  }
+  return Math.max(...gainsCents) < 0 ? 'loss' : 'mixed';
+}
+
+/** Compares selling one copy ungraded with grading it first. `prices` ascend from the bottom of `gradeRange` to 10. */
+export function computeGradingOutlook(
+  prices: readonly GradedPrice[],
+  gradeRange: GradeRange,
+  ungradedValue: number | null,
+  feesCents: number,
+): GradingOutlook {
+  const allOutcomes = prices.map(price => ({
+    ...price,
+    gainCents:
+      price.median === null || ungradedValue === null
+        ? null
+        : convertToCents(price.median) -
+          convertToCents(ungradedValue) -
+          feesCents,
+  }));
+  const outcomes = allOutcomes.filter(
+    ({grade}) => grade <= Math.ceil(gradeRange.maxGrade),
+  );
+  return {
+    outcomes,
+    verdict: getVerdict(outcomes),
+    breakEvenGrade: findBreakEvenGrade(allOutcomes),
+  };
+}
