@@ -1,4 +1,4 @@
-import {systemClock, type PriceResponse} from '@mintgauge/core';
+import {systemClock, type PriceResponse, type Slab} from '@mintgauge/core';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SPACING} from '../../theme';
@@ -7,8 +7,10 @@ import {AppText} from '../shared';
 
 export function PriceSummary({
   price,
+  slab,
 }: {
   price: Extract<PriceResponse, {status: 'ok'}>;
+  slab: Slab | null;
 }): ReactElement {
   const {median, low, high, currency, sampleCount, takenAt} = price;
   return (
@@ -30,8 +32,9 @@ export function PriceSummary({
         </View>
       </View>
       <AppText variant="caption" color="onSurfaceVariant">
-        Asking prices from {formatCount(sampleCount, 'listing')}, checked{' '}
-        {formatAge(takenAt, systemClock.getNow())}
+        Asking prices from {formatCount(sampleCount, 'listing')} of{' '}
+        {slab ? [slab.company, slab.grade].join(' ').trim() : 'ungraded'}{' '}
+        copies, checked {formatAge(takenAt, systemClock.getNow())}
       </AppText>
     </View>
   );

@@ -1,4 +1,11 @@
-import {MESSAGES, type PriceResponse} from '@mintgauge/core';
+import {
+  convertFromCents,
+  type GradedPricesResponse,
+  MESSAGES,
+  type PriceResponse,
+  type ValueChange,
+} from '@mintgauge/core';
+import {formatMoney} from '../../utils/formatters';
 
 /** The headline for each price status that has no amount. */
 export const MISSING_PRICE_TITLES: Record<
@@ -9,6 +16,42 @@ export const MISSING_PRICE_TITLES: Record<
   unavailable: 'Prices are unavailable right now',
 };
 
-export function isSamplePrice(price: PriceResponse | undefined): boolean {
+export function isSamplePrice(
+  price: PriceResponse | GradedPricesResponse | undefined,
+): boolean {
   return price?.status === 'ok' && price.source !== 'ebay';
+}
+
+export function formatCents(amountCents: number): string {
+  return formatMoney(convertFromCents(amountCents));
+}
+
+/** Formats a gain or loss, such as "+$12.50" or "−$3.00". */
+export function formatSignedCents(amountCents: number): string {
+  return (
+    ['−', '', '+'][Math.sign(amountCents) + 1] +
+    formatCents(Math.abs(amountCents))
+  );
+}
+
+/** Formats the size of a relative change, such as "8.3%" or "250%". */
+export function formatChangeFraction(fraction: number): string {
+  const percentage = Math.abs(100 * fraction);
+  return `${percentage.toFixed(percentage < 100 ? 1 : 0)}%`;
+}
+
+export function formatChange({amountCents, fraction}: ValueChange): string {
+  if (amountCents === 0) {
+    return 'No change';
+  }
+  return (
+    formatSignedCents(amountCents) +
+    (fraction === null ? '' : ` (${formatChangeFraction(fraction)})`)
+  );
+}
+
+export function getChangeTone(
+  amountCents: number,
+): 'error' | 'primary' | 'success' {
+  return (['error', 'primary', 'success'] as const)[Math.sign(amountCents) + 1];
 }

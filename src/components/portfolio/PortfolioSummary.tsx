@@ -1,0 +1,104 @@
+import type {ValuePoint} from '@mintgauge/core';
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {usePortfolio} from '../../hooks/usePortfolio';
+import {DEFAULT_PERIOD_DAY_COUNT} from '../../services/portfolio/loadPortfolio';
+import {SPACING} from '../../theme';
+import {formatCount} from '../../utils/formatters';
+import {AreaChart} from '../charts/AreaChart';
+import {formatPointDate} from '../charts/chartText';
+import {usePointSelection} from '../charts/usePointSelection';
+import {ChangePill} from '../pricing/ChangePill';
+import {formatCents} from '../pricing/priceText';
+import {AppIcon, AppText, Touchable} from '../shared';
+
+const CHART_HEIGHT = 56;
+
+function SummaryRow({
+  caption,
+  children,
+}: {
+  caption: string;
+  children?: ReactNode;
+}): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <View style={styles.row}>
+      {children}
+      <AppText
+        variant="caption"
+        color="onSurfaceVariant"
+        style={styles.caption}>
+        {caption}
+      </AppText>
+      <Touchable
+        aria-label="Top movers"
+        style={styles.link}
+        onPress={() => navigation.navigate('Portfolio')}>
+        <AppText variant="strong" color="primary">
+          Movers
+        </AppText>
+        <AppIcon name="chevron-right" size={20} color="primary" />
+      </Touchable>
+    </View>
+  );
+}
+
+function TrendSummary({points}: {points: ValuePoint[]}): ReactElement {
+  const {point, change, ...selection} = usePointSelection(points);
+  return (
+    <View>
+      {selection.selectedIndex === null ? (
+        <SummaryRow caption={formatCount(points.length - 1, 'day')}>
+          <ChangePill change={change} />
+        </SummaryRow>
+      ) : (
+        <SummaryRow caption={formatPointDate(point)}>
+          <AppText variant="strong">{formatCents(point.valueCents)}</AppText>
+        </SummaryRow>
+      )}
+      <AreaChart
+        title="Collection value"
+        points={points}
+        height={CHART_HEIGHT}
+        {...selection}
+      />
+    </View>
+  );
+}
+
+/** The collection's recent price change and chart, for the panel that shows its total. */
+export function PortfolioSummary(): ReactElement | null {
+  const {data: portfolio, isError} = usePortfolio();
+  if (portfolio === undefined) {
+    // The chart's space is reserved so that the list does not move when it arrives.
+    return (
+      <View style={!isError && styles.placeholder}>
+        <SummaryRow
+          caption={
+            isError
+              ? "Couldn't load the price history."
+              : 'Loading price history…'
+          }
+        />
+      </View>
+    );
+  }
+  const {points} = portfolio.trends[DEFAULT_PERIOD_DAY_COUNT];
+  if (points.length === 0) {
+    return null;
+  }
+  return points.length === 1 ? (
+    <SummaryRow caption="Price changes appear from tomorrow." />
+  ) : (
+    <TrendSummary points={points} />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
+  caption: {flex: 1},
+  link: {flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.xs},
+  placeholder: {paddingBottom: CHART_HEIGHT},
+});

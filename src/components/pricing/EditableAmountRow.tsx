@@ -1,0 +1,57 @@
+import {amountTextSchema} from '@mintgauge/core';
+import {type ReactElement, useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {formatMoney} from '../../utils/formatters';
+import {TextFieldDialog} from '../cards/TextFieldDialog';
+import {AppIcon, AppText, Touchable} from '../shared';
+import {AmountRow} from './AmountRow';
+
+interface EditableAmountRowProps {
+  label: string;
+  fieldLabel: string;
+  amount: number | null;
+  /** Receives null for an emptied field. */
+  onSave: (amount: number | null) => Promise<unknown>;
+}
+
+export function EditableAmountRow({
+  label,
+  fieldLabel,
+  amount,
+  onSave,
+}: EditableAmountRowProps): ReactElement {
+  const [isEditing, setIsEditing] = useState(false);
+  const amountText = amount === null ? 'Add' : formatMoney(amount);
+  return (
+    <>
+      <Touchable
+        aria-label={`${label}, ${amountText}`}
+        style={styles.row}
+        onPress={() => setIsEditing(true)}>
+        <AmountRow label={label}>
+          <AppText variant="strong" color="primary">
+            {amountText}
+          </AppText>
+          <AppIcon
+            name={amount === null ? 'plus' : 'pencil-outline'}
+            size={20}
+            color="primary"
+          />
+        </AmountRow>
+      </Touchable>
+      {isEditing && (
+        <TextFieldDialog
+          title={label}
+          label={fieldLabel}
+          initialText={amount?.toFixed(2) ?? ''}
+          schema={amountTextSchema}
+          inputProps={{inputMode: 'decimal', selectTextOnFocus: true}}
+          onSave={onSave}
+          onClose={() => setIsEditing(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({row: {justifyContent: 'center'}});
