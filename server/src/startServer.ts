@@ -11,6 +11,7 @@ import {createLogger} from './http/createLogger';
 import {createFileImageStore} from './images/createFileImageStore';
 import {startJobRunner} from './jobs/jobRunner';
 import {createSmtpMailer} from './mail/createSmtpMailer';
+import {createMarketSource} from './prices/createMarketSource';
 import type {Dependencies, ServerDependencies} from './ServerDependencies';
 import {type Settings, StartupError} from './settings/settings';
 
@@ -28,7 +29,7 @@ export type ServerOverrides = Partial<
 
 function createExternalServices(
   settings: Settings,
-): Dependencies<'imageStore' | 'mailer' | 'marketSource' | 'receiptVerifier'> {
+): Dependencies<'imageStore' | 'mailer' | 'receiptVerifier'> {
   const {SMTP_URL, SUPPORT_EMAIL} = settings;
   return {
     imageStore: createFileImageStore(settings.IMAGE_DIRECTORY),
@@ -36,7 +37,6 @@ function createExternalServices(
       SMTP_URL && SUPPORT_EMAIL
         ? createSmtpMailer(SMTP_URL, SUPPORT_EMAIL)
         : null,
-    marketSource: null,
     receiptVerifier: createReceiptVerifier(settings, systemClock),
   };
 }
@@ -88,12 +88,14 @@ export async function startServer(
     closeSteps.push(() => analyzer.close());
     await runMigrations(pool);
 
+    const clock = overrides.clock ?? systemClock;
     const dependencies = {
       settings,
       logger,
       pool,
       analyzer,
-      clock: systemClock,
+      clock,
+      marketSource: createMarketSource({settings, pool, clock, logger}),
       ...createExternalServices(settings),
       ...overrides,
     };

@@ -1,5 +1,6 @@
 import {sendResetCodeJob} from '../auth/sendResetCode.job';
 import {cleanUpImagesJob} from '../images/cleanUpImages.job';
+import {refreshPricesJob} from '../prices/refreshPrices.job';
 import {pruneRateLimitsJob} from '../rateLimits/pruneRateLimits.job';
 import {sendTicketJob} from '../support/sendTicket.job';
 import type {Job} from './Job';
@@ -7,6 +8,7 @@ import type {Job} from './Job';
 export const JOBS: readonly Job<unknown>[] = [
   cleanUpImagesJob,
   pruneRateLimitsJob,
+  refreshPricesJob,
   sendResetCodeJob,
   sendTicketJob,
 ];

@@ -2,6 +2,7 @@ import {useState, type ReactElement} from 'react';
 import {CardFallback} from '../../components/cards/CardFallback';
 import {IdentificationBlock} from '../../components/identification/IdentificationBlock';
 import {PriceBlock} from '../../components/pricing/PriceBlock';
+import {WorthGrading} from '../../components/pricing/WorthGrading';
 import {ReportView} from '../../components/report/ReportView';
 import {DiscardScanDialog} from '../../components/result/DiscardScanDialog';
 import {SaveCardDialog} from '../../components/result/SaveCardDialog';
@@ -84,6 +85,7 @@ export function ResultScreen({
           ) : null}
           <IdentificationBlock card={card} />
           {report && <ReportView report={report} />}
+          <WorthGrading card={card} report={report} />
           <PriceBlock cardId={cardId} />
         </>
       ) : (
