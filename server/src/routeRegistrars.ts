@@ -8,6 +8,7 @@ import {registerFolderRoutes} from './folders/folders.routes';
 import {registerHealthRoutes} from './health/health.routes';
 import type {ApiInstance} from './http/ApiInstance';
 import {registerImageRoutes} from './images/images.routes';
+import {registerImportRoutes} from './imports/imports.routes';
 import {registerPriceRoutes} from './prices/prices.routes';
 import {registerReportRoutes} from './reports/reports.routes';
 import type {ServerDependencies} from './ServerDependencies';
@@ -30,6 +31,7 @@ export const ROUTE_REGISTRARS: readonly RouteRegistrar[] = [
   registerFolderRoutes,
   registerHealthRoutes,
   registerImageRoutes,
+  registerImportRoutes,
   registerPriceRoutes,
   registerReportRoutes,
   registerSupportRoutes,

@@ -15,6 +15,7 @@ import {CardDetailScreen} from '../screens/card-detail/CardDetailScreen';
 import {EditIdentificationScreen} from '../screens/edit-identification/EditIdentificationScreen';
 import {PaywallScreen} from '../screens/paywall/PaywallScreen';
 import {PortfolioScreen} from '../screens/portfolio/PortfolioScreen';
+import {ImportScreen} from '../screens/import/ImportScreen';
 import {ResultScreen} from '../screens/result/ResultScreen';
 import {AccountSignInScreen} from '../screens/sign-in/AccountSignInScreen';
 import {PasswordResetScreen} from '../screens/sign-in/PasswordResetScreen';
@@ -51,6 +52,7 @@ export function RootNavigator(): ReactElement {
               <Stack.Screen name="BatchReview" component={BatchReviewScreen} />
               <Stack.Screen name="CardDetail" component={CardDetailScreen} />
               <Stack.Screen name="Portfolio" component={PortfolioScreen} />
+              <Stack.Screen name="Import" component={ImportScreen} />
               <Stack.Screen
                 name="EditIdentification"
                 component={EditIdentificationScreen}

@@ -1,5 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {CardFallback} from '../../components/cards/CardFallback';
+import {ExportCardButton} from '../../components/export/ExportCardButton';
 import {IdentificationBlock} from '../../components/identification/IdentificationBlock';
 import {PriceBlock} from '../../components/pricing/PriceBlock';
 import {WorthGrading} from '../../components/pricing/WorthGrading';
@@ -45,7 +46,21 @@ export function ResultScreen({
 
   return (
     <Screen
-      header={<ScreenHeader title="Result" onBack={navigation.goBack} />}
+      header={
+        <ScreenHeader
+          title="Result"
+          onBack={navigation.goBack}
+          actions={
+            card && (
+              <ExportCardButton
+                label="Share"
+                card={card}
+                reportId={report?.id}
+              />
+            )
+          }
+        />
+      }
       footer={
         card && (
           <ButtonRow
