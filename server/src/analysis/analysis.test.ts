@@ -240,24 +240,35 @@ describe('scanning an existing card', () => {
     await expectConsistentImages(server);
   });
 
-  test('an identification fills only the unknown fields and the missing back', async () => {
-    const imageIds = await user.uploadPhotoPair();
-    enqueueIdentification({
-      year: null,
-      cardNumber: null,
-      setName: 'Fleer Premier',
-    });
-    const {card} = await user.scanCard('identify', {imageIds: [imageIds[0]]});
-    const completed = (
-      await user.scanCard('identify', {imageIds, cardId: card.id})
-    ).card;
-    expect(completed).toMatchObject({
-      year: 1986,
-      cardNumber: '57',
-      setName: 'Fleer Premier',
-      frontImageId: card.frontImageId,
-    });
-    await expectConsistentImages(server);
-    expect((await fetch(completed.backImageUrl)).status).toBe(200);
-  });
+  test.each([
+    {isConfirmed: false, expectedSetName: 'Fleer'},
+    {isConfirmed: true, expectedSetName: 'Fleer Premier'},
+  ])(
+    'adding the back fills the gaps, and with isConfirmed=$isConfirmed the set is $expectedSetName',
+    async ({isConfirmed, expectedSetName}) => {
+      const imageIds = await user.uploadPhotoPair();
+      enqueueIdentification({
+        year: null,
+        cardNumber: null,
+        setName: 'Fleer Premier',
+      });
+      const {card} = await user.scanCard('identify', {imageIds: [imageIds[0]]});
+      if (isConfirmed) {
+        await user.sendRequest('PATCH', `/cards/${card.id}`, {
+          setName: card.setName,
+        });
+      }
+      const completed = (
+        await user.scanCard('identify', {imageIds, cardId: card.id})
+      ).card;
+      expect(completed).toMatchObject({
+        year: 1986,
+        cardNumber: '57',
+        setName: expectedSetName,
+        frontImageId: card.frontImageId,
+      });
+      await expectConsistentImages(server);
+      expect((await fetch(completed.backImageUrl)).status).toBe(200);
+    },
+  );
 });

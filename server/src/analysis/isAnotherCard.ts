@@ -1,8 +1,10 @@
-import {type Identification, MESSAGES} from '@mintgauge/core';
+import {
+  type Identification,
+  MESSAGES,
+  MIN_TRUSTED_NAME_CONFIDENCE,
+} from '@mintgauge/core';
 import type {CardRow} from '../cards/cards.mapper';
 
-/** The confidence from which the identification benchmark counts a wrong name as an error. */
-const MIN_NAME_CONFIDENCE = 0.8;
 /** Shorter words, such as "Jr", "ex" and "the", are shared by unrelated cards. */
 const MIN_WORD_LENGTH = 4;
 
@@ -32,7 +34,7 @@ export function isAnotherCard(
   scan: Identification,
 ): boolean {
   return (
-    Math.min(card.confidence, scan.confidence) >= MIN_NAME_CONFIDENCE &&
+    Math.min(card.confidence, scan.confidence) >= MIN_TRUSTED_NAME_CONFIDENCE &&
     card.subject_name !== MESSAGES.unknownCard &&
     (card.card_number === null || card.card_number !== scan.cardNumber) &&
     !containsPartOfName(card.subject_name, scan.subjectName) &&

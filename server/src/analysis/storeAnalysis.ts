@@ -4,6 +4,7 @@ import {
   MESSAGES,
   summarizeGrade,
 } from '@mintgauge/core';
+import {pickBy} from 'es-toolkit';
 import {runInUserTransaction} from '../auth/runInUserTransaction';
 import {
   type CardRow,
@@ -57,34 +58,43 @@ function mapIdentificationColumns(
   };
 }
 
-/** Returns what a new scan adds to a card: its missing images, and from an identification its unknown fields. */
-function selectMissingColumns(
+/** True when a second identification, such as one with the back added, overrides a card that its owner has not confirmed. */
+function isBetterIdentification(
+  card: CardRow,
+  {subjectName, confidence}: Identification,
+): boolean {
+  if (card.subject_name === MESSAGES.unknownCard) {
+    return true;
+  }
+  return (
+    card.confidence < 1 &&
+    (confidence >= card.confidence || subjectName === card.subject_name)
+  );
+}
+
+/** Returns what a new scan changes in a card: its missing images, and from an identification its identity. */
+function selectRescanColumns(
   card: CardRow,
   {kind, identification, imageColumns}: Scan,
 ): Partial<CardRow> {
   if (isAnotherCard(card, identification)) {
     return {};
   }
-  const columns = {
-    ...imageColumns,
-    ...(kind === 'identify' && mapIdentificationColumns(identification)),
+  const selectMissing = (columns: Partial<CardRow>): Partial<CardRow> =>
+    pickBy(columns, (_value, name) => card[name] === null);
+  const readColumns =
+    kind === 'identify'
+      ? pickBy(
+          mapIdentificationColumns(identification),
+          value => value !== null,
+        )
+      : {};
+  return {
+    ...selectMissing(imageColumns),
+    ...(isBetterIdentification(card, identification)
+      ? readColumns
+      : selectMissing(readColumns)),
   };
-  const missingColumns = Object.fromEntries(
-    Object.entries(columns).filter(
-      ([name]) => card[name as keyof CardRow] === null,
-    ),
-  );
-  if (kind === 'identify' && card.subject_name === MESSAGES.unknownCard) {
-    const {subjectName, category, confidence, candidates} = identification;
-    return {
-      ...missingColumns,
-      subject_name: subjectName,
-      category,
-      confidence,
-      candidates,
-    };
-  }
-  return missingColumns;
 }
 
 async function storeCard(
@@ -97,7 +107,7 @@ async function storeCard(
     return applyCardChanges(
       transaction,
       card,
-      selectMissingColumns(card, scan),
+      selectRescanColumns(card, scan),
       now,
     );
   }

@@ -1,6 +1,8 @@
 import type {AnalysisKind} from '@mintgauge/core';
-import {useState} from 'react';
+import {noop} from 'es-toolkit';
+import {useEffect, useState} from 'react';
 import {usePlatform} from '../../context/PlatformContext';
+import {useUserServices} from '../../context/ServicesContext';
 import type {Photo} from '../../platform';
 import {getErrorMessage} from '../../services/api/errors';
 import {useEnqueueJob} from '../useJobs';
@@ -22,6 +24,8 @@ const SOURCE_TEXTS = {
 interface CardCaptureOptions {
   kind: AnalysisKind;
   cardId?: string;
+  /** A stored image to use as the front. If it cannot be loaded, the capture starts with the front. */
+  frontImageId?: string;
   onJobCreated(jobId: string): void;
 }
 
@@ -41,15 +45,32 @@ export interface CardCapture {
 export function useCardCapture({
   kind,
   cardId,
+  frontImageId,
   onJobCreated,
 }: CardCaptureOptions): CardCapture {
   const {cropper, imagePicker} = usePlatform();
+  const {imageCache} = useUserServices();
   const enqueueJob = useEnqueueJob();
   const [photos, setPhotos] = useState<Photo[]>([]);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const [isAdding, setIsAdding] = useState(false);
+  const [isAdding, setIsAdding] = useState(frontImageId !== undefined);
   // After a failed submission, the next photo replaces the back.
   const keptPhotos = photos.slice(0, SIDE_COUNT - 1);
+
+  useEffect(() => {
+    if (frontImageId !== undefined) {
+      void imageCache
+        .getUri(frontImageId)
+        .then(
+          uri =>
+            setPhotos([
+              {uri, mimeType: 'image/jpeg', pixelSize: null, sizeBytes: null},
+            ]),
+          noop,
+        )
+        .finally(() => setIsAdding(false));
+    }
+  }, [imageCache, frontImageId]);
 
   function enqueuePhotos(jobPhotos: Photo[]): void {
     setErrorMessage(null);

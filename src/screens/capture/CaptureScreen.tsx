@@ -49,7 +49,8 @@ export function CaptureScreen({
   const {errorMessage, isBusy} = capture;
   const [frontPhoto, backPhoto] = capture.photos;
   const texts = STEP_TEXTS[frontPhoto ? 'back' : 'front'];
-  const canSubmit = params.kind === 'identify' ? frontPhoto : backPhoto;
+  const canSubmit =
+    params.kind === 'identify' && !params.frontImageId ? frontPhoto : backPhoto;
   const isCameraReady = camera.state === 'ready';
 
   return (

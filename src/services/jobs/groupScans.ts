@@ -3,13 +3,11 @@ import {
   type Card,
   convertFromCents,
   convertToCents,
+  MIN_TRUSTED_NAME_CONFIDENCE,
 } from '@mintgauge/core';
 import {groupBy, maxBy, orderBy, sumBy} from 'es-toolkit';
 import type {CollectionCard} from '../replica/collectionQuery';
 import {hasSucceeded, isInProgress, type PendingJob} from './PendingJob';
-
-/** Below this confidence in a card's name, the user should check it. */
-const MIN_TRUSTED_CONFIDENCE = 0.7;
 
 /** A captured card that is not saved: its job until the analysis succeeds, then its card. */
 export type Scan = {id: string; createdAt: string} & (
@@ -130,7 +128,7 @@ export function groupScans(
 
 /** Returns what is uncertain about a card's identification, or null. */
 export function findIdentityDoubt(card: Card): 'name' | 'printing' | null {
-  if (card.confidence < MIN_TRUSTED_CONFIDENCE) {
+  if (card.confidence < MIN_TRUSTED_NAME_CONFIDENCE) {
     return 'name';
   }
   return card.candidates.length > 0 ? 'printing' : null;

@@ -7,6 +7,9 @@ import {cardSideSchema, gradeReportSchema} from '../grading';
 /** Below this confidence that a photo shows a trading card, the result is `no_card`. */
 export const MIN_CARD_CONFIDENCE = 0.5;
 
+/** From this confidence, the identification benchmark counts a wrong name as an error. Below it, the user should check. */
+export const MIN_TRUSTED_NAME_CONFIDENCE = 0.8;
+
 export const analysisKindSchema = z.enum(['identify', 'grade']);
 export type AnalysisKind = z.infer<typeof analysisKindSchema>;
 
