@@ -51,6 +51,12 @@ export class TestDevice {
     return this.services.jobStore.jobs;
   }
 
+  get jobPhotoCount() {
+    return [...this.fileSystem.files.keys()].filter(path =>
+      path.startsWith('jobs/'),
+    ).length;
+  }
+
   /** A client with this device's token that bypasses the proxy. */
   get directClient() {
     const {token, user} = this.sessionState.session!;

@@ -52,7 +52,7 @@ test('a finished grade is in the replica and its photos are deleted', async () =
     {id: outcome.reportId},
   ]);
   expect(await repository.getEntitlement()).toMatchObject({gradesUsed: 1});
-  await waitUntil(() => device.fileSystem.files.size === 0);
+  await waitUntil(() => device.jobPhotoCount === 0);
 });
 
 test('a job captured offline survives a restart and runs on reconnection', async () => {
@@ -173,12 +173,12 @@ test('a refused job keeps its photo until it is discarded', async () => {
   await device.waitForJob(jobId, 'done');
   await device.restartApp();
   expect(device.jobs).toMatchObject([{outcome: {status: 'no_card'}}]);
-  expect(device.fileSystem.files.size).toBe(1);
+  expect(device.jobPhotoCount).toBe(1);
 
   await device.services.jobQueue.discardJobs([jobId]);
   await device.restartApp();
 
-  expect([device.jobs.length, device.fileSystem.files.size]).toEqual([0, 0]);
+  expect([device.jobs.length, device.jobPhotoCount]).toEqual([0, 0]);
 });
 
 test('without a credit, grade jobs keep their photos while identify jobs run', async () => {
@@ -192,7 +192,7 @@ test('without a credit, grade jobs keep their photos while identify jobs run', a
   const listBlockedJobs = () =>
     device.jobs.filter(job => job.failureKind === 'no_credit');
   await waitUntil(
-    () => listBlockedJobs().length === 6 && device.fileSystem.files.size === 12,
+    () => listBlockedJobs().length === 6 && device.jobPhotoCount === 12,
   );
 
   const convertedJobId = listBlockedJobs()[0].id;
@@ -217,7 +217,7 @@ test('a full disk records no job and leaves no file', async () => {
   await expect(device.captureCard('grade')).rejects.toThrow(StorageFullError);
 
   await device.restartApp();
-  expect([device.jobs.length, device.fileSystem.files.size]).toEqual([0, 0]);
+  expect([device.jobs.length, device.jobPhotoCount]).toEqual([0, 0]);
 });
 
 test('a batch of 200 cards completes through the hourly limit with none lost or doubled', async () => {
@@ -247,7 +247,7 @@ test('a batch of 200 cards completes through the hourly limit with none lost or 
     clock.advanceTime(HOUR_MS / 2 + 1000);
   }
   await waitUntil(
-    () => device.jobs.every(hasSucceeded) && device.fileSystem.files.size === 0,
+    () => device.jobs.every(hasSucceeded) && device.jobPhotoCount === 0,
   );
 
   const cards = await device.services.repository.listRecentScans();
@@ -256,4 +256,23 @@ test('a batch of 200 cards completes through the hourly limit with none lost or 
   expect(device.jobs.map(job => job.outcome.cardId).sort()).toEqual(
     cards.map(card => card.id).sort(),
   );
+});
+
+test('a background scan is priced even if the connection drops right after its analysis', async () => {
+  const {jobStore} = device.services;
+  jobStore.jobsStore.subscribe(
+    ([job]) => hasSucceeded(job) && device.setConnected(false),
+  );
+  const {outcome} = await device.waitForJob(
+    await device.captureCard('identify'),
+    'done',
+  );
+  await device.restartApp();
+  const findCard = () => device.services.repository.findCard(outcome.cardId);
+  expect((await findCard()).estimatedValue).toBeNull();
+
+  device.setConnected(true);
+
+  await waitUntil(() => !device.jobs[0].isPricePending);
+  expect((await findCard()).estimatedValue).toBe(145);
 });

@@ -8,7 +8,7 @@ import {
 import {createFolder, deleteFolder} from '../../src/services/api/folderApi';
 import {loadPrice} from '../../src/services/loadPrice';
 import {DEFAULT_SORT} from '../../src/services/replica/collectionQuery';
-import {startDevice, type TestDevice} from '../app/TestDevice';
+import {startDevice, type TestDevice, waitUntil} from '../app/TestDevice';
 import {TestTimerClock} from '../app/TestTimerClock';
 import {buildMeasurements} from '../support/factories';
 import {insertCards} from '../support/insertCards';
@@ -277,4 +277,21 @@ test('offline, a price has its comparables once opened, and otherwise comes from
 
   expect(price.comparables).toHaveLength(10);
   expect(await loadPrice(device.services, card, false)).toEqual(price);
+});
+
+test("thumbnails are cached without being shown, and a deleted card's files are removed", async () => {
+  const client = device.directClient;
+  const {card: keptCard} = await client.scanCard();
+  const {card, report} = await client.scanCard('grade');
+  const {files} = device.fileSystem;
+  await device.runSync();
+  await waitUntil(() => files.size === 2);
+  expect(device.proxy.countRequests('POST /images/urls')).toBe(1);
+  await device.services.imageCache.getUri(report.backImageId);
+
+  await client.sendRequest('DELETE', `/cards/${card.id}`);
+  await device.runSync();
+
+  await waitUntil(() => files.size === 1);
+  expect([...files.keys()][0]).toContain(keptCard.thumbnailImageId);
 });

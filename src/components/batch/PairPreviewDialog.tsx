@@ -16,11 +16,12 @@ function CreditNotice({
   availableCredits: number | null;
 }): ReactElement {
   const missingCount = cardCount - (availableCredits ?? cardCount);
+  const balanceText =
+    availableCredits === null ? '' : ` and you have ${availableCredits}`;
   const sentences = [
-    `This needs ${formatCount(cardCount, 'credit')}.`,
-    availableCredits !== null && `You have ${availableCredits}.`,
+    `This needs ${formatCount(cardCount, 'credit')}${balanceText}.`,
     missingCount > 0 &&
-      `${formatCount(missingCount, 'card')} will wait until you have more.`,
+      `Until you have more, ${formatCount(missingCount, 'card')} will wait.`,
   ];
   return (
     <Notice

@@ -1,4 +1,4 @@
-import {CATEGORY_LABELS, MESSAGES} from '@mintgauge/core';
+import {CATEGORY_LABELS} from '@mintgauge/core';
 import {memo, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {useImageUri} from '../../hooks/useImageUri';
@@ -7,6 +7,7 @@ import {getGradeTone} from '../../theme';
 import {formatMoney, formatPrinting} from '../../utils/formatters';
 import {AppText, ListRow, Tag} from '../shared';
 import {CardGradeBadges} from './CardGradeBadges';
+import {getMissingPriceText} from './getMissingPriceText';
 import {getSelectionProps, SelectionOverlay} from './SelectionOverlay';
 
 /** The handlers take the card's id, so that a list passes the same functions to every item. */
@@ -63,9 +64,7 @@ export const CardRow = memo(
               color="onSurfaceVariant"
               align="right"
               style={styles.missingPrice}>
-              {isPricePending
-                ? 'Checking prices…'
-                : MESSAGES.insufficientMarketData}
+              {isPricePending ? 'Checking prices…' : getMissingPriceText(card)}
             </AppText>
           ) : (
             <AppText variant="price">

@@ -1,4 +1,3 @@
-import {MESSAGES} from '@mintgauge/core';
 import {memo, type ReactElement} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
 import {useImageUri} from '../../hooks/useImageUri';
@@ -13,6 +12,7 @@ import {formatMoney} from '../../utils/formatters';
 import {AppIcon, AppText, Touchable} from '../shared';
 import {CardGradeBadges} from './CardGradeBadges';
 import type {CardItemProps} from './CardRow';
+import {getMissingPriceText} from './getMissingPriceText';
 import {getSelectionProps, SelectionOverlay} from './SelectionOverlay';
 
 /** A card in the grid. It fills the width of its column. */
@@ -56,7 +56,7 @@ export const CardTile = memo(
         </AppText>
         {card.estimatedValue === null ? (
           <AppText variant="caption" color="onSurfaceVariant">
-            {MESSAGES.insufficientMarketData}
+            {getMissingPriceText(card)}
           </AppText>
         ) : (
           <AppText variant="price" numberOfLines={1} adjustsFontSizeToFit>

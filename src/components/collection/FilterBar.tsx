@@ -5,9 +5,9 @@ import {useFolders} from '../../hooks/useFolders';
 import type {CollectionFilter} from '../../services/replica/collectionQuery';
 import {SPACING} from '../../theme';
 import {FolderListDialog} from '../folders/FolderListDialog';
+import {SearchField} from '../shared';
 import {CategoryFilterDialog} from './CategoryFilterDialog';
 import {FilterChip} from './FilterChip';
-import {SearchField} from './SearchField';
 
 interface FilterBarProps {
   filter: CollectionFilter;
@@ -37,10 +37,14 @@ export function FilterBar({filter, onChange}: FilterBarProps): ReactElement {
 
   return (
     <View style={styles.bar}>
-      <SearchField
-        text={filter.searchText ?? ''}
-        onChange={text => changeFilter({searchText: text || undefined})}
-      />
+      <View style={styles.search}>
+        <SearchField
+          label="Search cards"
+          placeholder="Search name, set, year or notes"
+          text={filter.searchText ?? ''}
+          onChange={text => changeFilter({searchText: text || undefined})}
+        />
+      </View>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -93,5 +97,6 @@ export function FilterBar({filter, onChange}: FilterBarProps): ReactElement {
 
 const styles = StyleSheet.create({
   bar: {gap: SPACING.xs, paddingTop: SPACING.md},
-  chips: {gap: SPACING.sm, paddingHorizontal: SPACING.lg},
+  search: {paddingHorizontal: SPACING.lg},
+  chips: {gap: 6, paddingHorizontal: SPACING.lg},
 });

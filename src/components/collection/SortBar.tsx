@@ -34,7 +34,7 @@ export const SortBar = memo(({sort, onChange}: SortBarProps): ReactElement => {
       </View>
       <AppIconButton
         isRepeatable
-        icon={sort.isDescending ? 'sort-descending' : 'sort-ascending'}
+        icon={sort.isDescending ? 'arrow-down' : 'arrow-up'}
         label={getReverseLabel(sort)}
         onPress={() => onChange({...sort, isDescending: !sort.isDescending})}
       />

@@ -31,60 +31,63 @@ export function BatchReviewScreen({
   const openCollection = (): void =>
     navigation.popTo('Tabs', {screen: 'Collection'});
 
+  // The dialogs are outside Screen, whose children remount when the batch becomes empty.
   return (
-    <Screen
-      isScrollable={batch === null}
-      header={
-        <>
-          <ScreenHeader
-            title="Review batch"
-            onBack={navigation.goBack}
-            actions={
-              batch && (
-                <AppIconButton
-                  icon="trash-can-outline"
-                  label="Discard batch"
-                  onPress={() => setDialog({action: 'discard', batch})}
+    <>
+      <Screen
+        isScrollable={batch === null}
+        header={
+          <>
+            <ScreenHeader
+              title="Review batch"
+              onBack={navigation.goBack}
+              actions={
+                batch && (
+                  <AppIconButton
+                    icon="trash-can-outline"
+                    label="Discard batch"
+                    onPress={() => setDialog({action: 'discard', batch})}
+                  />
+                )
+              }
+            />
+            <OfflineBanner />
+          </>
+        }
+        footer={
+          batch && (
+            <ButtonRow
+              secondary={
+                <AppButton
+                  variant="secondary"
+                  label="Scan more"
+                  onPress={() =>
+                    navigation.navigate('BatchCapture', batch.settings)
+                  }
                 />
-              )
-            }
-          />
-          <OfflineBanner />
-        </>
-      }
-      footer={
-        batch && (
-          <ButtonRow
-            secondary={
-              <AppButton
-                variant="secondary"
-                label="Scan more"
-                onPress={() =>
-                  navigation.navigate('BatchCapture', batch.settings)
-                }
-              />
-            }
-            primary={
-              <AppButton
-                label={`Save ${formatCount(batch.cards.length, 'card')}`}
-                isDisabled={batch.cards.length === 0}
-                onPress={() => setDialog({action: 'save', batch})}
-              />
-            }
-          />
-        )
-      }>
-      {batch ? (
-        <BatchReviewList batch={batch} />
-      ) : (
-        <EmptyState
-          icon="check-all"
-          tone="success"
-          title="All done"
-          message="Every card in this batch is saved or discarded.">
-          <AppButton label="Open your collection" onPress={openCollection} />
-        </EmptyState>
-      )}
+              }
+              primary={
+                <AppButton
+                  label={`Save ${formatCount(batch.cards.length, 'card')}`}
+                  isDisabled={batch.cards.length === 0}
+                  onPress={() => setDialog({action: 'save', batch})}
+                />
+              }
+            />
+          )
+        }>
+        {batch ? (
+          <BatchReviewList batch={batch} />
+        ) : (
+          <EmptyState
+            icon="check-all"
+            tone="success"
+            title="All done"
+            message="Every card in this batch is saved or discarded.">
+            <AppButton label="Open your collection" onPress={openCollection} />
+          </EmptyState>
+        )}
+      </Screen>
       {dialog?.action === 'save' && (
         <SaveCardsDialog
           action="save"
@@ -104,6 +107,6 @@ export function BatchReviewScreen({
           onClose={closeDialog}
         />
       )}
-    </Screen>
+    </>
   );
 }

@@ -1,4 +1,5 @@
 import {useState, type ReactElement} from 'react';
+import {LinkEmailOffer} from '../../components/account/LinkEmailOffer';
 import {CardFallback} from '../../components/cards/CardFallback';
 import {OwnershipSection} from '../../components/cards/OwnershipSection';
 import {IdentificationBlock} from '../../components/identification/IdentificationBlock';
@@ -72,6 +73,7 @@ export function CardDetailScreen({
       }>
       {card && reports ? (
         <>
+          <LinkEmailOffer />
           <IdentificationBlock card={card} />
           <OwnershipSection card={card} />
           {/* The key selects a new report when one arrives. */}

@@ -3,13 +3,12 @@ import {CardList} from '../../components/collection/CardList';
 import {CollectionPlaceholder} from '../../components/collection/CollectionPlaceholder';
 import {CollectionSummary} from '../../components/collection/CollectionSummary';
 import {FilterBar} from '../../components/collection/FilterBar';
+import {NoMatchState} from '../../components/collection/NoMatchState';
 import {SelectionActions} from '../../components/collection/SelectionActions';
 import {SelectionHeader} from '../../components/collection/SelectionHeader';
 import {SortBar} from '../../components/collection/SortBar';
 import {
-  AppButton,
   AppIconButton,
-  EmptyState,
   OfflineBanner,
   Screen,
   ScreenHeader,
@@ -95,27 +94,18 @@ export function CollectionScreen(): ReactElement {
           header={
             <>
               <FilterBar filter={filter} onChange={setFilter} />
-              {totals && (
-                <CollectionSummary
-                  totals={totals}
-                  title={isFiltered ? 'Matching value' : 'Total value'}
-                />
+              {totals && cards.length > 0 && (
+                <>
+                  <CollectionSummary
+                    totals={totals}
+                    title={isFiltered ? 'Matching value' : 'Total value'}
+                  />
+                  <SortBar sort={sort} onChange={setSort} />
+                </>
               )}
-              <SortBar sort={sort} onChange={setSort} />
             </>
           }
-          emptyState={
-            <EmptyState
-              icon="magnify"
-              title="No cards match"
-              message="Try another search, or show every card.">
-              <AppButton
-                variant="secondary"
-                label="Clear filters"
-                onPress={() => setFilter({})}
-              />
-            </EmptyState>
-          }
+          emptyState={<NoMatchState onClearFilters={() => setFilter({})} />}
         />
       ) : (
         <CollectionPlaceholder
