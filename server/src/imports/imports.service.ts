@@ -12,6 +12,8 @@ import type {Queryable} from '../database/pool';
 import type {Transaction} from '../database/transaction';
 import type {FolderRow} from '../folders/folders.mapper';
 import {listFolderRows} from '../folders/folders.repository';
+import {enqueueJob} from '../jobs/Job';
+import {refreshPricesJob} from '../prices/refreshPrices.job';
 import type {Dependencies} from '../ServerDependencies';
 import {
   insertFolderRows,
@@ -131,6 +133,7 @@ export function importCollection(
     return runInUserTransaction(pool, userId, async transaction => {
       const plan = await planImport(transaction, userId, file.rows);
       await storeImport(transaction, userId, plan, clock.getNow());
+      await enqueueJob(transaction, refreshPricesJob, {});
       return summarizeImport(file, plan);
     });
   });

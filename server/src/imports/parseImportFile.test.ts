@@ -121,6 +121,15 @@ test("a column's other amounts decide what 1.234 means", async () => {
   );
 });
 
+test('number formats do not change a quantity or a card number', async () => {
+  expect(
+    await parseColumn('Qty', ['１２', '1.2E+01', '12,00'], 'quantity'),
+  ).toEqual([12, 12, 12]);
+  expect(
+    await parseColumn('No.', ['1,000', '12.0', '12.5'], 'cardNumber'),
+  ).toEqual(['1000', '12', '12.5']);
+});
+
 describe('dates', () => {
   const MARCH_4 = '2024-03-04T12:00:00.000Z';
   const APRIL_3 = '2024-04-03T12:00:00.000Z';
@@ -132,6 +141,7 @@ describe('dates', () => {
     'March 4th, 2024',
     '4-Mar-24',
     '4 Mar 2024',
+    '45355',
   ])('reads %s', async text => {
     expect(await parseColumn('Date', [text], 'savedAt')).toEqual([MARCH_4]);
   });

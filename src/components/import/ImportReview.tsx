@@ -64,7 +64,7 @@ export function ImportReview({
               ? 'These cards are in your collection'
               : `${formatCount(importedCount, 'card')} added`
           }
-          message="Open a card to see its value, or scan it to add photos and a grade."
+          message="Values arrive over the next hours or days. Open a card to price it now, or to add photos and a grade."
         />
         <RejectedRowsSection rows={rejectedRows} />
       </Screen>

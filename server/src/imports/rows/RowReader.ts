@@ -31,6 +31,8 @@ const MONTH =
 const REWRITTEN_IDENTIFIER_PATTERN = new RegExp(
   `^(?:\\d{1,2}(?:-|\\. )${MONTH}(?:-\\d+)?|${MONTH}[- ]\\d{2}|\\d{1,2}[/.]\\d{1,2}[/.]\\d{4}|\\d{4}-\\d\\d-\\d\\d|\\d(?:[.,]\\d+)?E\\+\\d+)$`,
 );
+/** An integer in a number format, such as "1,856" or "12.0". */
+const FORMATTED_INTEGER_PATTERN = /^(?:[1-9]\d?(?:[,. ]\d{3})+|\d+\.00?)$/;
 
 const WARNINGS = {
   dateInNotes:
@@ -60,13 +62,17 @@ export class RowReader {
 
   readIdentifier(field: ImportField): string | null {
     const text = this.readText(field);
-    return REWRITTEN_IDENTIFIER_PATTERN.test(text)
-      ? this.addError(
-          field,
-          'was turned into a date or rounded by a spreadsheet. Type it again with # in front, such as #4/10.',
-        )
-      : // Some exporters write ="001" to keep the zeros.
-        removeNumberSign(text.replace(/^="(.*)"$|^'(\d+)$/, '$1$2')) || null;
+    if (REWRITTEN_IDENTIFIER_PATTERN.test(text)) {
+      return this.addError(
+        field,
+        'was turned into a date or rounded by a spreadsheet. Type it again with # in front, such as #4/10.',
+      );
+    }
+    if (FORMATTED_INTEGER_PATTERN.test(text)) {
+      return text.replace(/\.00?$|\D/g, '');
+    }
+    // Some exporters write ="001" or '57 to keep a number as text.
+    return removeNumberSign(text.replace(/^="(.*)"$|^'(\d+)$/, '$1$2')) || null;
   }
 
   /** A season such as "1986-87" gives its first year. */
@@ -162,11 +168,13 @@ export class RowReader {
     ]).join(' ');
     const [gradeColumn] = this.profile.columnMap.getColumns('slabGrade');
     const certificateNumber = this.readIdentifier('certificateNumber');
-    const gradeLabel =
-      gradeText === ''
-        ? null
-        : parseSlabLabel(`${gradeText} ${gradeColumn?.header ?? ''}`);
-    const label = gradeLabel ?? parseSlabLabel(this.readText('condition'));
+    // "9" under "PSA Grade" is a PSA 9.
+    const headerText = /^\d/.test(gradeText)
+      ? gradeColumn?.key.replace('grade', '')
+      : '';
+    const label =
+      parseSlabLabel(`${gradeText} ${headerText ?? ''}`) ??
+      this.readConditionSlab();
     if (label) {
       return {...label, certificateNumber};
     }
@@ -180,7 +188,7 @@ export class RowReader {
     const {columnMap} = this.profile;
     const condition = this.readText('condition');
     const isConditionKept =
-      condition !== '' && !isUngraded(condition) && !parseSlabLabel(condition);
+      condition !== '' && !isUngraded(condition) && !this.readConditionSlab();
     return compact([
       ...columnMap
         .getColumns('notes')
@@ -196,6 +204,11 @@ export class RowReader {
       }),
       ...this.extraNotes,
     ]).join('\n');
+  }
+
+  private readConditionSlab(): Pick<Slab, 'company' | 'grade'> | null {
+    const label = parseSlabLabel(this.readText('condition'));
+    return label?.grade ? label : null;
   }
 
   private readNumber(

@@ -1,4 +1,4 @@
-import {type DateOrder, timestampSchema} from '@mintgauge/core';
+import {type DateOrder, DAY_MS, timestampSchema} from '@mintgauge/core';
 
 const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(
   ' ',
@@ -17,6 +17,9 @@ const UNAMBIGUOUS_PATTERNS = [
 const YEAR_LAST_PATTERN = /^(\d{1,2})[-/.](\d{1,2})[-/.](\d{4}|\d{2})(?!\d)/;
 /** Two-digit years from this one on are in the 1900s, as in POSIX strptime. */
 const CENTURY_PIVOT = 69;
+/** Excel saves an unformatted date as days since its epoch. These are the years 1982 to 2064. */
+const SERIAL_DATE_PATTERN = /^[3-5]\d{4}(?:[.,]\d+)?$/;
+const EXCEL_EPOCH_NOON_MS = Date.UTC(1899, 11, 30, 12);
 
 /** Returns noon UTC, which is the same calendar day in nearly every time zone, or null for a day that does not exist. */
 function createTimestamp(
@@ -43,6 +46,11 @@ export function listDateReadings(
 ): string[] {
   if (isTimestamp(text)) {
     return [text];
+  }
+  if (SERIAL_DATE_PATTERN.test(text)) {
+    return [
+      new Date(EXCEL_EPOCH_NOON_MS + parseInt(text, 10) * DAY_MS).toISOString(),
+    ];
   }
   const yearLastMatch = YEAR_LAST_PATTERN.exec(text);
   if (yearLastMatch) {

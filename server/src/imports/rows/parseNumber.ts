@@ -4,8 +4,8 @@ const CURRENCY_PATTERN =
   /(?:US|CA?|AU?)?\$|[€£¥]|USD|EUR|GBP|CAD|AUD|CHF|JPY/gi;
 /** A whole part may be grouped in threes by the other separator, a space or an apostrophe. */
 const NUMBER_PATTERNS: Record<DecimalSeparator, RegExp> = {
-  '.': /^(-?)(\d*|[1-9]\d{0,2}(?:[,\s'’]\d{3})+)(?:\.(\d+))?$/,
-  ',': /^(-?)(\d*|[1-9]\d{0,2}(?:[.\s'’]\d{3})+)(?:,(\d+))?$/,
+  '.': /^(-?)(\d*|[1-9]\d{0,2}(?:[,\s'’]\d{3})+)(?:\.(\d+))?(e[+-]\d+)?$/i,
+  ',': /^(-?)(\d*|[1-9]\d{0,2}(?:[.\s'’]\d{3})+)(?:,(\d+))?(e[+-]\d+)?$/i,
 };
 
 function parseWithSeparator(
@@ -18,8 +18,10 @@ function parseWithSeparator(
   if (match === null || !/\d/.test(text)) {
     return null;
   }
-  const [, sign, wholePart, fraction = '0'] = match;
-  return Number(`${sign}${wholePart.replace(/\D/g, '')}.${fraction}`);
+  const [, sign, wholePart, fraction = '0', exponent = ''] = match;
+  return Number(
+    `${sign}${wholePart.replace(/\D/g, '')}.${fraction}${exponent}`,
+  );
 }
 
 /** Returns the separator that a column's unambiguous values agree on, or null. */

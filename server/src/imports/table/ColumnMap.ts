@@ -9,6 +9,8 @@ import {
 import type {Table, TableRow} from './readTable';
 
 const PLACEHOLDER_PATTERN = /^(?:[-–—?]+|#?n\/a|na|null)$/i;
+/** No-break spaces, and the full-width letters and digits of Japanese keyboards. */
+const WIDE_CHARACTER_PATTERN = /[\u00A0\u202F\uFF01-\uFF5E]+/g;
 
 /** For a header with two meanings: a value which shows that the column is not this field. */
 const CONTRADICTIONS: Partial<Record<ImportField, Record<string, RegExp>>> = {
@@ -64,7 +66,12 @@ export class ColumnMap {
     }
     return PLACEHOLDER_PATTERN.test(text)
       ? ''
-      : text.normalize().replaceAll('\u00A0', ' ').replaceAll('\r\n', '\n');
+      : text
+          .normalize()
+          .replace(WIDE_CHARACTER_PATTERN, characters =>
+            characters.normalize('NFKC'),
+          )
+          .replaceAll('\r\n', '\n');
   }
 
   /** Returns the cell of the field's first column; empty when it has none. */
