@@ -57,7 +57,7 @@ async function openSession(
   };
 }
 
-async function isPasswordCorrect(
+export async function isPasswordCorrect(
   user: UserRow | null,
   password: string,
 ): Promise<boolean> {

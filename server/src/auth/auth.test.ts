@@ -1,6 +1,6 @@
-import {randomUUID} from 'node:crypto';
 import {DAY_MS} from '@mintgauge/core';
 import {afterAll, expect, test} from 'vitest';
+import {createCredentials} from '../../../test/support/accountRequests';
 import {startTestServer} from '../../../test/support/startTestServer';
 import {createTestUser, TestClient} from '../../../test/support/TestClient';
 
@@ -8,10 +8,6 @@ const server = await startTestServer();
 const guest = new TestClient(server.url);
 afterAll(() => server.close());
 
-const createCredentials = () => ({
-  email: `${randomUUID()}@example.com`,
-  password: 'correct horse',
-});
 const linkEmail = (user, credentials) =>
   user.sendRequest('POST', '/auth/link-email', credentials);
 const getSessionStatus = async user =>

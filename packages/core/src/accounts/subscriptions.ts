@@ -177,13 +177,15 @@ export function applyTransaction(
 ): CreditAccount {
   const {period} = account;
   const previous = account.subscriptions.find(({id}) => id === subscriptionId);
+  const savedPeriod = previous?.savedPeriod;
   const subscription: Subscription = {
     id: subscriptionId,
     transactionId,
     plan,
     purchasedAt,
     expiresAt,
-    savedPeriod: previous?.savedPeriod ?? null,
+    savedPeriod:
+      savedPeriod && now < savedPeriod.periodEnd ? savedPeriod : null,
   };
   if (previous && compareTransactions(subscription, previous) <= 0) {
     return account;
@@ -195,14 +197,17 @@ export function applyTransaction(
       subscription,
     ],
   };
-  // The server learns of a renewal at the next launch, when its period may have begun on a lower plan.
-  const isLateRenewal =
-    previous !== undefined &&
-    !isHigherPlan(plan, previous.plan) &&
+  // The server learns of a transaction at the next launch, when the period may have begun on a lower plan.
+  if (
+    previous &&
     isHigherPlan(plan, period.plan) &&
-    purchasedAt <= period.periodStart &&
-    period.periodStart < expiresAt;
-  return isLateRenewal
-    ? replacePeriod(updatedAccount, {...period, plan}, subscriptionId)
-    : applyUpgrade(updatedAccount, subscription, now);
+    period.periodStart < expiresAt
+  ) {
+    const isRenewal =
+      !isHigherPlan(plan, previous.plan) && purchasedAt <= period.periodStart;
+    if (isRenewal || expiresAt <= now) {
+      return replacePeriod(updatedAccount, {...period, plan}, subscriptionId);
+    }
+  }
+  return applyUpgrade(updatedAccount, subscription, now);
 }
