@@ -1,8 +1,15 @@
 import {runUntilShutdown} from '../server/src/runUntilShutdown';
+import {startSeeding} from './server/seed/startSeeding';
 import {startDevServer} from './server/startDevServer';
 
 runUntilShutdown(async () => {
   const server = await startDevServer();
   console.log(`Mintgauge API: ${server.url}`);
-  return server;
+  const stopSeeding = startSeeding(server.dependencies);
+  return {
+    async close(): Promise<void> {
+      await stopSeeding();
+      await server.close();
+    },
+  };
 });

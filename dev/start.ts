@@ -1,6 +1,7 @@
 import {runUntilShutdown} from '../server/src/runUntilShutdown';
 import {portSchema, StartupError} from '../server/src/settings/settings';
 import {readDevEnvironment} from './server/environment';
+import {startSeeding} from './server/seed/startSeeding';
 import {startDevServer} from './server/startDevServer';
 import {type RunningPreview, startPreview} from './web/previewServer';
 
@@ -47,8 +48,10 @@ runUntilShutdown(async () => {
   );
   console.log(`Mintgauge API:     ${server.url}`);
   console.log(`Mintgauge preview: ${preview.url}`);
+  const stopSeeding = startSeeding(server.dependencies);
   return {
     async close(): Promise<void> {
+      await stopSeeding();
       await preview.close();
       await server.close();
     },
