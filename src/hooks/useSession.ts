@@ -72,10 +72,12 @@ export function useResetPassword(): Mutation<PasswordReset> {
   return useSessionMutation(resetPassword);
 }
 
-export function useDeleteAccount(): Mutation<void> {
+/** `onDeleted` runs although the deletion unmounts the caller. */
+export function useDeleteAccount(onDeleted: () => void): Mutation<void> {
   const {api, sessionService} = useAppServices();
   return useMutation({
     mutationFn: () => sessionService.endSession(() => deleteAccount(api)),
+    onSuccess: onDeleted,
   });
 }
 

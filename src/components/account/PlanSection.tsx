@@ -40,7 +40,7 @@ export function PlanSection(): ReactElement {
           days. Identifying and pricing are unlimited.
         </AppText>
       </View>
-      <View style={styles.credits}>
+      <View role="group" aria-label="Grade credits" style={styles.credits}>
         <View style={styles.row}>
           <AppText variant="strong">Grade credits</AppText>
           <AppText variant="price">

@@ -107,6 +107,7 @@ export function PurchaseControls({
     };
   }
 
+  const mainAction = getMainAction();
   const notice = !isPending && getNotice();
   return (
     <>
@@ -122,7 +123,8 @@ export function PurchaseControls({
         }
         primary={
           <AppButton
-            {...getMainAction()}
+            key={mainAction.label}
+            {...mainAction}
             {...(isPending &&
               !isRestoring && {label: 'Confirming…', isLoading: true})}
           />

@@ -3,7 +3,9 @@ import {AppearanceSection} from '../../components/account/AppearanceSection';
 import {HelpSection} from '../../components/account/HelpSection';
 import {PlanSection} from '../../components/account/PlanSection';
 import {SignInSection} from '../../components/account/SignInSection';
+import {StorageSection} from '../../components/account/StorageSection';
 import {SubscriptionSection} from '../../components/account/SubscriptionSection';
+import {TransferSection} from '../../components/export/TransferSection';
 import {
   OfflineBanner,
   Panel,
@@ -26,8 +28,10 @@ export function AccountScreen({
       }>
       <PlanSection />
       <SignInSection />
+      <TransferSection />
       <SubscriptionSection />
       <AppearanceSection />
+      <StorageSection />
       <HelpSection />
       <Panel isPadded={false}>
         <SettingsRow

@@ -12,6 +12,7 @@ import {
   ScreenHeader,
   Section,
   SettingsRow,
+  useSnackbar,
 } from '../../components/shared';
 import {useCollectionTotals} from '../../hooks/useCollection';
 import {useDeleteAccount} from '../../hooks/useSession';
@@ -22,7 +23,10 @@ export function DeleteAccountScreen({
   navigation,
 }: StackScreenProps<'DeleteAccount'>): ReactElement {
   const {data: totals} = useCollectionTotals();
-  const deleteAccount = useDeleteAccount();
+  const showSnackbar = useSnackbar();
+  const deleteAccount = useDeleteAccount(() =>
+    showSnackbar('Your account has been deleted'),
+  );
   const openStoreSubscriptions = useOpenStoreSubscriptions();
   const [isConfirming, setIsConfirming] = useState(false);
   return (

@@ -13,8 +13,8 @@ import {
   Screen,
   ScreenHeader,
   SettingsRow,
+  UnsavedChangesGuard,
 } from '../../components/shared';
-import {DiscardMessageGuard} from '../../components/support/DiscardMessageGuard';
 import {useEntitlement} from '../../hooks/useEntitlement';
 import {useUser} from '../../hooks/useSession';
 import {useFileTicket} from '../../hooks/useSupport';
@@ -31,6 +31,11 @@ export function SupportScreen({
   const form = useForm({
     resolver: zodResolver(supportRequestSchema),
     defaultValues: {subject: '', message: '', replyEmail: ''},
+  });
+  const submitForm = form.handleSubmit(request => {
+    if (!isPending) {
+      mutate(request);
+    }
   });
   const goBack = (): void => navigation.goBack();
   const header = <ScreenHeader title="Support" onBack={goBack} />;
@@ -61,7 +66,7 @@ export function SupportScreen({
           <AppButton
             label="Send message"
             isLoading={isPending}
-            onPress={form.handleSubmit(request => mutate(request))}
+            onPress={submitForm}
           />
         </>
       }>
@@ -97,10 +102,15 @@ export function SupportScreen({
             name="replyEmail"
             label="Your e-mail (optional)"
             hint="Used only to answer this message"
+            returnKeyType="send"
+            onSubmitEditing={submitForm}
           />
         )}
       </Panel>
-      <DiscardMessageGuard hasUnsentText={form.formState.isDirty} />
+      <UnsavedChangesGuard
+        hasChanges={form.formState.isDirty}
+        isSaved={false}
+      />
     </Screen>
   );
 }
