@@ -2,13 +2,12 @@ import {
   type CardSide,
   CORNER_LABELS,
   CORNER_NAMES,
-  type CornerName,
   getCenteringGradeLimits,
   type GradeReport,
   MESSAGES,
 } from '@mintgauge/core';
 import {chunk} from 'es-toolkit';
-import {FIXED_COLORS, getGradeTone, LIGHT_COLORS} from '../../../theme/colors';
+import {FIXED_COLORS} from '../../../theme/colors';
 import {CARD_SIDES, SIDE_LABELS} from '../../../utils/sides';
 import {getCornerRegion, getDefectRegion} from '../../report/closeUpRegions';
 import {describeDefect} from '../../report/defectText';
@@ -20,7 +19,7 @@ import {
 } from './reportFigures';
 import {OWNER_ADJUSTED_NOTICE} from './reportMarks';
 
-const CORNER_CLOSE_UP_PIXELS = 104;
+const CORNER_CLOSE_UP_PIXELS = 124;
 const DEFECT_CLOSE_UP_PIXELS = 72;
 /** The rows that fit below the marked images, and on each further page. */
 const FIRST_PAGE_DEFECT_COUNT = 10;
@@ -77,29 +76,39 @@ function renderCentering(report: GradeReport): Html {
     <div class="row caption spaced">${footnote}</div>`;
 }
 
-function renderCorner(report: GradeReport, corner: CornerName): Html {
-  const closeUps = CARD_SIDES.map(side => {
+function renderCorners(report: GradeReport): Html {
+  const scores = CORNER_NAMES.map(
+    corner =>
+      html`<div class="row" style="width: ${CORNER_CLOSE_UP_PIXELS}px">
+        <div class="fill">${CORNER_LABELS[corner]}</div>
+        <div class="score">${report[corner]}</div>
+      </div>`,
+  );
+  const sideRows = CARD_SIDES.map(side => {
     const geometry = report.geometry[side];
-    return (
+    const closeUps =
       geometry &&
-      renderCloseUp(
-        side,
-        getCornerRegion(geometry, side, corner),
-        CORNER_CLOSE_UP_PIXELS,
-      )
+      CORNER_NAMES.map(corner =>
+        renderCloseUp(
+          side,
+          getCornerRegion(geometry, side, corner),
+          CORNER_CLOSE_UP_PIXELS,
+        ),
+      );
+    return (
+      closeUps &&
+      html`<div class="row corners">
+        <div class="caption">${SIDE_LABELS[side]}</div>
+        ${closeUps}
+      </div>`
     );
   });
-  return html`<div class="row corner">
-    ${closeUps}
-    <div class="fill">
-      <div>${CORNER_LABELS[corner]}</div>
-      <div
-        class="figure"
-        style="color: ${LIGHT_COLORS[getGradeTone(report[corner])]}">
-        ${report[corner]}
-      </div>
+  return html`<h2>Corners</h2>
+    <div class="row corners">
+      <div class="caption"></div>
+      ${scores}
     </div>
-  </div>`;
+    ${sideRows}`;
 }
 
 function renderDefectRow(report: GradeReport, defectIndex: number): Html {
@@ -147,14 +156,9 @@ function renderDefectPages(report: GradeReport): Html[] {
 /** The pages that show what the grade was measured from: centering, corners and defects. */
 export function renderEvidencePages(report: GradeReport): Html[] {
   return [
-    html`${renderCentering(report)}
-      <h2>Corners</h2>
-      <div class="grid">
-        ${CORNER_NAMES.map(corner => renderCorner(report, corner))}
-      </div>
+    html`${renderCentering(report)} ${renderCorners(report)}
       <p class="caption">
-        Each pair shows the front, then the back. Corners are named as seen from
-        the front, and the lowest score counts.
+        Corners are named as seen from the front, and the lowest score counts.
         ${report.defects.length === 0 && 'No single defect stands out in these photos.'}
       </p>`,
     ...renderDefectPages(report),

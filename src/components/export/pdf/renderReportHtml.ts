@@ -37,7 +37,7 @@ export function renderReportHtml(document: ReportDocument): string {
         </style>
       </head>
       <body>
-        <section class="page">${renderSummaryPage(document)}</section>
+        <section class="page summary">${renderSummaryPage(document)}</section>
         ${evidencePages}
       </body>
     </html>`.markup;

@@ -11,7 +11,7 @@ import {CENTERING_LINES} from '../../report/reportConstants';
 import {html, type Html, type HtmlContent} from './html';
 
 /** In CSS pixels. Two images of this width fit the narrower page. */
-const MAX_IMAGE_SIZE = {width: 326, height: 400};
+const MAX_IMAGE_SIZE = {width: 326, height: 380};
 const WHOLE_IMAGE: BoundingBox = {x: 0, y: 0, width: 1, height: 1};
 const NUMBER_SIZE = 18;
 /** The outline lies outside the bounding box, so that it hides none of the defect. */

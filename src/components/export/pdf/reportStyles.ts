@@ -208,27 +208,33 @@ export const REPORT_STYLES = html`<style>
     margin: 0 6px 0 16px;
   }
 
-  .photos {
+  .summary {
     display: flex;
-    justify-content: center;
-    align-items: center;
+    flex-direction: column;
+    min-height: 960px;
+  }
+  .photos {
+    position: relative;
+    flex: 1;
+    min-height: 180px;
+    max-height: 460px;
     margin-top: 20px;
-    padding: 14px 0 8px;
     border-radius: 12px;
     background: ${COLORS.background};
   }
-  .photos > div {
-    margin: 0 12px;
+  .photos .row {
+    position: absolute;
+    top: 14px;
+    right: 0;
+    bottom: 14px;
+    left: 0;
+    justify-content: center;
   }
   .photos img {
-    display: block;
-    max-width: 300px;
-    max-height: 290px;
-    margin-bottom: 5px;
+    max-width: 45%;
+    max-height: 100%;
+    margin: 0 10px;
     border-radius: 6px;
-  }
-  .photos.large img {
-    max-height: 410px;
   }
   .frame {
     position: relative;
@@ -243,11 +249,12 @@ export const REPORT_STYLES = html`<style>
   .photo {
     background-size: 100% 100%;
   }
-  .corner .frame {
-    margin-right: 4px;
+  .corners {
+    justify-content: space-between;
+    margin-bottom: 6px;
   }
-  .corner .fill {
-    margin-left: 8px;
+  .corners > .caption {
+    width: 32px;
   }
   .defects {
     margin-top: 20px;

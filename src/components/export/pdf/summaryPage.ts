@@ -58,16 +58,14 @@ function renderMasthead({card, report, createdAt}: ReportDocument): Html {
   </div>`;
 }
 
-function renderPhotos({imageUris, report}: ReportDocument): HtmlContent {
+/** The photos take the height that the page's text leaves. */
+function renderPhotos({imageUris}: ReportDocument): HtmlContent {
   const photos = CARD_SIDES.filter(side => imageUris[side]).map(
-    side =>
-      html`<div class="caption centered">
-        <img src="${imageUris[side]}" alt="" />${SIDE_LABELS[side]}
-      </div>`,
+    side => html`<img src="${imageUris[side]}" alt="${SIDE_LABELS[side]}" />`,
   );
   return (
     photos.length > 0 &&
-    html`<div class="photos ${!report && 'large'}">${photos}</div>`
+    html`<div class="photos"><div class="row">${photos}</div></div>`
   );
 }
 
@@ -135,7 +133,9 @@ function renderPrice(price: PriceSnapshot): Html {
 export function renderSummaryPage(document: ReportDocument): Html {
   const {card, report, price} = document;
   const disclaimer = report
-    ? `This grade is an estimate from the owner's photos, not a professional grade or a check that the card is genuine. Report ${report.id}, model ${report.modelVersion}.`
+    ? html`This grade is an estimate from the owner's photos, not a professional
+        grade or a check that the card is genuine.<br />Report ${report.id},
+        model ${report.modelVersion}`
     : 'Mintgauge has not graded this card or checked that it is genuine. Any value shown is an estimate.';
   return html`${renderMasthead(document)} ${renderPhotos(document)}
     ${report && renderCondition(report)}
