@@ -44,6 +44,12 @@ export function CollectionPlaceholder({
         label="Scan a card"
         onPress={() => navigation.navigate('Tabs', {screen: 'Scan'})}
       />
+      <AppButton
+        variant="text"
+        icon="file-import-outline"
+        label="Import a CSV file"
+        onPress={() => navigation.navigate('Import')}
+      />
     </EmptyState>
   );
 }

@@ -3,11 +3,13 @@ import {StyleSheet, View} from 'react-native';
 import {useDeleteCards} from '../../hooks/useCard';
 import {SPACING} from '../../theme';
 import {formatCount} from '../../utils/formatters';
+import {ExportCardsDialog} from '../export/ExportCardsDialog';
 import {SaveCardsDialog} from '../folders/SaveCardsDialog';
 import {AppIcon, AppText, MutationConfirmDialog, Touchable} from '../shared';
 
 const ACTIONS = [
   {label: 'Move', icon: 'folder-move-outline', color: 'primary'},
+  {label: 'Export', icon: 'export-variant', color: 'primary'},
   {label: 'Delete', icon: 'trash-can-outline', color: 'error'},
 ] as const;
 
@@ -49,6 +51,9 @@ export function SelectionActions({
           onSaved={onDone}
           onClose={closeDialog}
         />
+      )}
+      {openAction === 'Export' && (
+        <ExportCardsDialog cardIds={cardIds} onClose={closeDialog} />
       )}
       {openAction === 'Delete' && (
         <MutationConfirmDialog

@@ -2,8 +2,11 @@ import {useState, type ReactElement} from 'react';
 import {LinkEmailOffer} from '../../components/account/LinkEmailOffer';
 import {CardFallback} from '../../components/cards/CardFallback';
 import {OwnershipSection} from '../../components/cards/OwnershipSection';
+import {ExportCardButton} from '../../components/export/ExportCardButton';
 import {IdentificationBlock} from '../../components/identification/IdentificationBlock';
 import {PriceBlock} from '../../components/pricing/PriceBlock';
+import {ValueHistory} from '../../components/pricing/ValueHistory';
+import {WorthGrading} from '../../components/pricing/WorthGrading';
 import {ReportHistory} from '../../components/report/ReportHistory';
 import {useStartCapture} from '../../components/scan/useStartCapture';
 import {
@@ -38,11 +41,14 @@ export function CardDetailScreen({
           onBack={navigation.goBack}
           actions={
             card && (
-              <AppIconButton
-                icon="trash-can-outline"
-                label="Delete card"
-                onPress={() => setIsConfirmingDelete(true)}
-              />
+              <>
+                <ExportCardButton label="Export" card={card} />
+                <AppIconButton
+                  icon="trash-can-outline"
+                  label="Delete card"
+                  onPress={() => setIsConfirmingDelete(true)}
+                />
+              </>
             )
           }
         />
@@ -75,11 +81,13 @@ export function CardDetailScreen({
         <>
           <LinkEmailOffer />
           <IdentificationBlock card={card} />
+          <ValueHistory card={card} />
           <OwnershipSection card={card} />
           {/* The key selects a new report when one arrives. */}
           {reports.length > 0 && (
             <ReportHistory key={reports[0].id} reports={reports} />
           )}
+          <WorthGrading card={card} report={reports[0]} />
           <PriceBlock cardId={cardId} />
         </>
       ) : (

@@ -7,6 +7,7 @@ import {NoMatchState} from '../../components/collection/NoMatchState';
 import {SelectionActions} from '../../components/collection/SelectionActions';
 import {SelectionHeader} from '../../components/collection/SelectionHeader';
 import {SortBar} from '../../components/collection/SortBar';
+import {PortfolioSummary} from '../../components/portfolio/PortfolioSummary';
 import {
   AppIconButton,
   OfflineBanner,
@@ -16,12 +17,15 @@ import {
 import {useCardSelection} from '../../hooks/useCardSelection';
 import {useCollection, useCollectionTotals} from '../../hooks/useCollection';
 import {useCollectionLayout} from '../../hooks/useCollectionLayout';
+import type {TabScreenProps} from '../../navigation/routes';
 import {
   type CollectionFilter,
   DEFAULT_SORT,
 } from '../../services/replica/collectionQuery';
 
-export function CollectionScreen(): ReactElement {
+export function CollectionScreen({
+  navigation,
+}: TabScreenProps<'Collection'>): ReactElement {
   const [filter, setFilter] = useState<CollectionFilter>({});
   const [sort, setSort] = useState(DEFAULT_SORT);
   const [layout, setLayout] = useCollectionLayout();
@@ -51,6 +55,11 @@ export function CollectionScreen(): ReactElement {
       actions={
         hasCards && (
           <>
+            <AppIconButton
+              icon="file-import-outline"
+              label="Import cards"
+              onPress={() => navigation.navigate('Import')}
+            />
             <AppIconButton
               icon="checkbox-multiple-marked-outline"
               label="Select cards"
@@ -98,8 +107,9 @@ export function CollectionScreen(): ReactElement {
                 <>
                   <CollectionSummary
                     totals={totals}
-                    title={isFiltered ? 'Matching value' : 'Total value'}
-                  />
+                    title={isFiltered ? 'Matching value' : 'Total value'}>
+                    {!isFiltered && <PortfolioSummary />}
+                  </CollectionSummary>
                   <SortBar sort={sort} onChange={setSort} />
                 </>
               )}
