@@ -110,7 +110,7 @@ def add_element(view: np.ndarray, depth: int, side_inset: int, max_height: int =
 def add_border_intrusions(view: np.ndarray, inset: int, side_inset: int) -> None:
     """Adds what graders ignore in a border: small print, and a badge that breaks the frame."""
     length, background = view.shape[1], view[inset - 5, view.shape[1] // 2]
-    if sample_boolean(0.2):
+    if inset < BLEED_PIXELS + 40 and sample_boolean(0.2):
         text = create_text_mask(randint(6, 11), round(length * uniform(0.2, 0.65)))
         column = randint(side_inset, max(side_inset, length - side_inset - text.shape[1]))
         paste_sprite(view, colorize_mask(text, sample_ink(background)), inset - len(text) - randint(2, 8), column)
@@ -159,13 +159,18 @@ def create_design(pictures: list[np.ndarray]) -> LabelledStrips:
     frame_insets = list(insets)
     if layout in ("border", "ornate_frame"):
         for edge in range(EDGE_COUNT):
-            if sample_boolean(0.12 if is_ornate else 0.05):
-                frame_insets[edge] = insets[edge] + randint(25, 130) if sample_boolean(0.8) else 0
+            if sample_boolean(0.1 if is_ornate else 0.05):
+                frame_insets[edge] += round(sample_log_uniform(20, 130))
+                insets[edge] -= random.choice([0, randint(0, (insets[edge] - BLEED_PIXELS) // 2)])
+        if sample_boolean(0.1):
+            for edge in random.choice([(0,), (1,), (2,), (3,), (0, 1), (2, 3)]):
+                frame_insets[edge] = 0
     if is_framed:
         mask, coverages = draw_frame_mask(frame_insets, is_ornate)
         canvas = draw_frame(canvas, mask, layout, pictures)
-    elif sample_boolean(0.4):
+    elif sample_boolean(0.35):
         add_bleeding_bands(canvas, max(insets) + 25)
+    max_element_count = random.choice([0, 2, 3, 3])
     for edge in range(EDGE_COUNT):
         view, inset, side_inset = get_edge_view(canvas, edge), insets[edge], insets[edge ^ 2]
         if is_framed and frame_insets[edge] == inset:
@@ -173,12 +178,12 @@ def create_design(pictures: list[np.ndarray]) -> LabelledStrips:
             sharp_kind = ElementKind.BORDER if is_border else ElementKind.FRAGMENT
             kinds[edge] = ElementKind.SOFT_BORDER if layout == "soft_border" else sharp_kind
             add_border_intrusions(view, inset, side_inset)
-        elif layout != "full_bleed" and frame_insets[edge] > 0:
+        elif frame_insets[edge] > 0 and (is_framed or sample_boolean(0.15 if layout == "full_bleed" else 0.93)):
             kinds[edge] = ElementKind.FRAGMENT
             for _ in range(randint(1, 2)):
                 add_element(view, inset, side_inset, frame_insets[edge] - inset - 4 if is_framed else HEIGHT)
-        for _ in range(randint(0, 3) if kinds[edge] != ElementKind.ABSENT else 0):
-            depth = frame_insets[edge] + round(sample_log_uniform(5, 80))
+        for _ in range(randint(0, max_element_count) if kinds[edge] != ElementKind.ABSENT else 0):
+            depth = frame_insets[edge] + (0 if sample_boolean(0.08) else round(sample_log_uniform(5, 80)))
             add_element(view, depth, side_inset + round(sample_log_uniform(5, 60)))
     has_foil = fill_kind != "ink" and sample_boolean(0.5)
     foil_insets = frame_insets if layout in ("border", "tinted_border") else [STORED_DEPTH_COUNT] * EDGE_COUNT

@@ -13,7 +13,8 @@ def create_block(
     input_count: int, output_count: int, kernel: tuple[int, int], segment_stride: int = 1, depth_dilation: int = 1
 ) -> nn.Sequential:
     padding = ((kernel[0] - segment_stride) // 2, depth_dilation * (kernel[1] // 2))
-    convolution = nn.Conv2d(input_count, output_count, kernel, (segment_stride, 1), padding, (1, depth_dilation), bias=False)
+    stride, dilation = (segment_stride, 1), (1, depth_dilation)
+    convolution = nn.Conv2d(input_count, output_count, kernel, stride, padding, dilation, bias=False)
     return nn.Sequential(convolution, nn.BatchNorm2d(output_count), nn.ReLU(inplace=True))
 
 
@@ -72,17 +73,30 @@ class FrameNetwork(nn.Module):
 
 
 class CutNetwork(nn.Module):
-    """Returns (edge, segment, depth) log probabilities of the card's cut edge."""
+    """Returns (edge, segment pair, depth) log probabilities of the card's cut edge."""
 
     def __init__(self, width: int = 16) -> None:
         super().__init__()
         self.stem = create_block(INPUT_CHANNEL_COUNT, width, (2, 5), segment_stride=2)
-        kernels_and_rates = (((3, 3), 1), ((1, 3), 4), ((1, 3), 10), ((3, 3), 1))
-        self.blocks = nn.ModuleList(create_block(width, width, kernel, 1, rate) for kernel, rate in kernels_and_rates)
-        self.head = nn.Conv2d(width, 1, (1, 3), padding=(0, 1))
+        self.local = create_block(width, width, (3, 3))
+        self.pooled = create_block(3 * width, 2 * width, (1, 3))
+        self.pooled_blocks = nn.ModuleList(
+            create_block(2 * width, 2 * width, (1, 3), depth_dilation=rate) for rate in (3, 9, 24, 5)
+        )
+        self.context = nn.Conv2d(2 * width, width, 1)
+        self.output = create_block(width, width, (3, 3))
+        self.head = nn.Conv2d(width, 1, 1)
 
     def forward(self, colors: Tensor) -> Tensor:
         features = self.stem(expand_input(colors))
-        for block in self.blocks:
-            features = features + block(features)
-        return self.head(features)[:, 0].log_softmax(2)
+        features = features + self.local(features)
+        means = features.mean(2, keepdim=True)
+        # All four edges usually show the same border and the same table.
+        by_card = means.reshape(-1, EDGE_COUNT, *means.shape[1:])
+        card_means = by_card.mean(1, keepdim=True).expand_as(by_card).flatten(0, 1)
+        pooled = torch.cat([means, functional.max_pool2d(features, (8, 1)), card_means], 1)
+        pooled = self.pooled(pooled.contiguous(memory_format=torch.channels_last))
+        for block in self.pooled_blocks:
+            pooled = pooled + block(pooled)
+        features = features + self.context(pooled)
+        return self.head(features + self.output(features))[:, 0].log_softmax(2)

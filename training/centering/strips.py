@@ -17,8 +17,8 @@ STORED_DEPTH_COUNT = 170
 FRAME_BIN_MM = 0.1
 FRAME_DEPTHS_MM = -0.75 + FRAME_BIN_MM * torch.arange(112)
 CUT_SEGMENT_COUNT = 16
-CUT_BIN_MM = 0.04
-CUT_DEPTHS_MM = -1.26 + CUT_BIN_MM * torch.arange(64)
+CUT_BIN_MM = 0.05
+CUT_DEPTHS_MM = -1.375 + CUT_BIN_MM * torch.arange(96)
 
 
 class ElementKind(IntEnum):
@@ -28,7 +28,6 @@ class ElementKind(IntEnum):
     SOFT_BORDER = 1
     FRAGMENT = 2  # A logo, text or part of a frame.
     ABSENT = 3
-    UNKNOWN = 4  # Excluded from the loss.
 
 
 @dataclass
@@ -36,7 +35,6 @@ class LabelledStrips:
     colors: np.ndarray  # uint8 (edge, segment, depth, channel)
     depths_mm: list[float]
     kinds: list[ElementKind]
-    is_photo: bool = False  # A photo already shows the cut edge and the table.
 
 
 def get_edge_view(image: np.ndarray, edge: int) -> np.ndarray:

@@ -9,7 +9,7 @@ export const SEGMENT_COUNT = 48;
 /** Segments stop this far from each corner, where rounding would mix in the table. */
 const CORNER_INSET_MM = 2;
 const MIN_DEPTH_MM = -1.5;
-const MAX_DEPTH_MM = 11;
+const MAX_DEPTH_MM = 11.5;
 
 /** The band along one card edge: averaged in segments along the edge, at full resolution in depth. */
 export interface BorderStrip {
@@ -73,27 +73,6 @@ export function sampleBorderStrip(
     pixelsPerMm,
     sourcePixelsPerMm,
   };
-}
-
-/** Returns one channel of a segment at `depthMm` from the card's edge, linearly interpolated. */
-export function interpolateStripColor(
-  strip: BorderStrip,
-  segment: number,
-  depthMm: number,
-  channel: number,
-): number {
-  const position = clamp(
-    strip.edgeIndex + depthMm * strip.pixelsPerMm,
-    0,
-    strip.depthCount - 2,
-  );
-  const index = position | 0;
-  const offset = (segment * strip.depthCount + index) * CHANNEL_COUNT + channel;
-  return (
-    strip.colors[offset] +
-    (strip.colors[offset + CHANNEL_COUNT] - strip.colors[offset]) *
-      (position - index)
-  );
 }
 
 /** Returns the centre of one of `segmentCount` equal parts of an edge, from -1 at its top or left end to 1. */

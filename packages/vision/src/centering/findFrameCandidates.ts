@@ -1,6 +1,6 @@
 import {resolveModelPath, runModel} from '../inference/onnxRuntime';
 import {computeMean} from '../math';
-import {SEGMENT_COUNT, type StripLine} from './borderStrip';
+import {SEGMENT_COUNT} from './borderStrip';
 import {findModes} from './findModes';
 import type {FrameCandidate} from './FrameCandidate';
 import {refineLine} from './refineLine';
@@ -22,19 +22,10 @@ const MAX_CANDIDATE_COUNT = 6;
 const MODE_RADIUS_BINS = 2;
 const MIN_PROBABILITY = 0.003;
 
-function isInsideCutEdge({
-  cutEdge,
-  frameLine,
-  depthMm,
-}: FrameCandidate): boolean {
-  return depthMm > Math.abs(frameLine.slope - cutEdge.slope);
-}
-
 /** `probabilities` holds the bins of a sharp border, a soft border and a fragment, in that order. */
 function listCandidates(
   probabilities: Float32Array,
   strip: StraightenedStrip,
-  cutEdge: StripLine,
 ): FrameCandidate[] {
   const [sharp, soft, fragment] = [0, 1, 2].map(kind =>
     probabilities.subarray(kind * GRID.binCount, (kind + 1) * GRID.binCount),
@@ -52,20 +43,19 @@ function listCandidates(
         computeShare(soft) < 0.5,
       );
       return {
-        cutEdge,
-        frameLine,
-        depthMm: frameLine.intercept - cutEdge.intercept,
+        cutEdge: strip.cutEdge,
+        depthMm: frameLine.intercept,
+        skewMm: frameLine.slope,
         probability,
         borderProbability: 1 - computeShare(fragment),
       };
     })
-    .filter(isInsideCutEdge);
+    .filter(({depthMm, skewMm}) => depthMm > Math.abs(skewMm));
 }
 
 /** Lists, for each of a card's four strips, the likely positions of the design's outermost element. */
 export async function findFrameCandidates(
   strips: readonly StraightenedStrip[],
-  cutEdges: readonly StripLine[],
 ): Promise<FrameCandidate[][]> {
   const [{data, dims}] = await runModel(
     MODEL_PATH,
@@ -76,7 +66,6 @@ export async function findFrameCandidates(
     listCandidates(
       probabilities.subarray(index * dims[1], (index + 1) * dims[1]),
       strip,
-      cutEdges[index],
     ),
   );
 }

@@ -6,12 +6,7 @@ import {
 import type {LocatedSide} from '../detection';
 import type {CardImage} from '../image';
 import {clamp, findMaximumIndex} from '../math';
-import {
-  BORDER_EDGES,
-  getLineDepthMm,
-  sampleBorderStrip,
-  type StripLine,
-} from './borderStrip';
+import {BORDER_EDGES, getLineDepthMm, sampleBorderStrip} from './borderStrip';
 import {findFrameCandidates} from './findFrameCandidates';
 import {locateCutEdges} from './locateCutEdges';
 import {selectFrame, type FramePair} from './selectFrame';
@@ -22,23 +17,26 @@ const MEASURING_POSITIONS = [-0.6, 0.6];
 
 /** Returns an axis's four lines at the measuring position where it is most off-center. */
 function readAxisLines(
-  [start, end]: FramePair,
+  pair: FramePair,
   {marginPixels, pixelsPerMm}: CardImage,
   axisLength: number,
 ): AxisLines {
+  const convertToFraction = (depthMm: number): number =>
+    clamp((marginPixels + depthMm * pixelsPerMm) / axisLength, 0, 1);
   const readings = MEASURING_POSITIONS.map(position => {
-    const getFraction = (line: StripLine): number =>
-      clamp(
-        (marginPixels + getLineDepthMm(line, position) * pixelsPerMm) /
-          axisLength,
-        0,
-        1,
-      );
+    const [[outerStart, innerStart], [outerEnd, innerEnd]] = pair.map(
+      ({cutEdge, depthMm, skewMm}) => {
+        const cutDepthMm = getLineDepthMm(cutEdge, position);
+        return [cutDepthMm, cutDepthMm + depthMm + skewMm * position].map(
+          convertToFraction,
+        );
+      },
+    );
     return {
-      outerStart: getFraction(start.cutEdge),
-      innerStart: getFraction(start.frameLine),
-      innerEnd: 1 - getFraction(end.frameLine),
-      outerEnd: 1 - getFraction(end.cutEdge),
+      outerStart,
+      innerStart,
+      innerEnd: 1 - innerEnd,
+      outerEnd: 1 - outerEnd,
     };
   });
   const deviations = readings.map(lines =>
@@ -53,8 +51,11 @@ export async function measureCentering({
 }: Pick<LocatedSide, 'cardImage'>): Promise<CenteringLines> {
   const strips = BORDER_EDGES.map(edge => sampleBorderStrip(cardImage, edge));
   const cutEdges = await locateCutEdges(strips);
+  const straightenedStrips = strips.map((strip, index) =>
+    straightenStrip(strip, cutEdges[index]),
+  );
   const {leftRight, topBottom} = selectFrame(
-    await findFrameCandidates(strips.map(straightenStrip), cutEdges),
+    await findFrameCandidates(straightenedStrips),
   );
   return {
     leftRight:

@@ -2,11 +2,13 @@ import {expect, test} from 'vitest';
 import {selectFrame} from './selectFrame';
 
 const createBorder = (depthMm, probability = 0.99) => ({
+  cutEdge: {confidence: 1},
   depthMm,
   probability,
   borderProbability: 1,
 });
 const createFragment = (depthMm, probability = 0.9) => ({
+  cutEdge: {confidence: 1},
   depthMm,
   probability,
   borderProbability: 0,
@@ -23,6 +25,14 @@ test('accepts an extreme ratio between two borders', () => {
   expect(
     selectVerticalDepths([createBorder(5.4)], [createBorder(0.6)]),
   ).toEqual([5.4, 0.6]);
+});
+
+test('withholds an extreme ratio, but not an ordinary one, when a cut edge is uncertain', () => {
+  const uncertain = {...createBorder(3.2), cutEdge: {confidence: 0.5}};
+  expect(selectVerticalDepths([uncertain], [createBorder(0.6)])).toBeNull();
+  expect(selectVerticalDepths([uncertain], [createBorder(2.8)])).toEqual([
+    3.2, 2.8,
+  ]);
 });
 
 test('pairs text or logos only when they are nearly symmetric', () => {

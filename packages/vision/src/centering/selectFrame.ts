@@ -4,6 +4,8 @@ import type {FrameCandidate} from './FrameCandidate';
 
 /** Typical shift of the print against the cut; 0.45 mm is 58/42 on a 3 mm border. */
 const PRINT_SHIFT_SIGMA_MM = 0.45;
+/** Narrow margins are also held to this spread of their share. */
+const SHARE_SIGMA_POINTS = 7;
 /** Relative likelihood of any larger shift, for two real borders. */
 const MISCUT_LIKELIHOOD = 0.05;
 /** Relative likelihood that two other elements were never meant to be symmetric. */
@@ -11,6 +13,8 @@ const ASYMMETRY_LIKELIHOOD = 0.08;
 /** Most designs have one margin all round, so the two axes' border sums agree to within this. */
 const MARGIN_SUM_SIGMA_MM = 0.35;
 const UNEQUAL_MARGIN_LIKELIHOOD = 0.25;
+/** A border opposite a caption is a matched pair only when the other axis confirms their sum. */
+const UNEQUAL_MIXED_MARGIN_LIKELIHOOD = 0.03;
 const UNKNOWN_MARGIN_LIKELIHOOD = 0.4;
 /** Concentric lines of one frame give nearly the same share, so they support each other. */
 const AGREEMENT_SIGMA_POINTS = 2;
@@ -48,6 +52,24 @@ function getStartPercentage(pair: FramePair): number {
   return (100 * pair[0].depthMm) / getMarginSumMm(pair);
 }
 
+function computeShiftLikelihood(pair: FramePair): number {
+  return Math.min(
+    computeGaussian(
+      (pair[0].depthMm - pair[1].depthMm) / 2,
+      PRINT_SHIFT_SIGMA_MM,
+    ),
+    computeGaussian(getStartPercentage(pair) - 50, SHARE_SIGMA_POINTS),
+  );
+}
+
+/** Returns the probability that a candidate is a border whose inner and outer lines are both right. */
+function getBorderConfidence({
+  borderProbability,
+  cutEdge,
+}: FrameCandidate): number {
+  return borderProbability * cutEdge.confidence;
+}
+
 function listHypotheses(
   startCandidates: readonly FrameCandidate[],
   endCandidates: readonly FrameCandidate[],
@@ -57,12 +79,10 @@ function listHypotheses(
   for (const start of startCandidates) {
     for (const end of endCandidates) {
       const probability = start.probability * end.probability;
-      const borderProbability = start.borderProbability * end.borderProbability;
+      const borderProbability =
+        getBorderConfidence(start) * getBorderConfidence(end);
       const shiftLikelihood =
-        computeGaussian(
-          (start.depthMm - end.depthMm) / 2,
-          PRINT_SHIFT_SIGMA_MM,
-        ) +
+        computeShiftLikelihood([start, end]) +
         MISCUT_LIKELIHOOD * borderProbability;
       hypotheses.push({
         pair: [start, end],
@@ -81,13 +101,20 @@ function computeMarginLikelihood(
   pair: FramePair | null,
   crossPair: FramePair | null,
 ): number {
-  return pair === null || crossPair === null
-    ? UNKNOWN_MARGIN_LIKELIHOOD
-    : UNEQUAL_MARGIN_LIKELIHOOD +
-        computeGaussian(
-          getMarginSumMm(pair) - getMarginSumMm(crossPair),
-          MARGIN_SUM_SIGMA_MM,
-        );
+  if (pair === null || crossPair === null) {
+    return UNKNOWN_MARGIN_LIKELIHOOD;
+  }
+  const mixedShare = Math.abs(
+    pair[0].borderProbability - pair[1].borderProbability,
+  );
+  return (
+    UNEQUAL_MARGIN_LIKELIHOOD * (1 - mixedShare) +
+    UNEQUAL_MIXED_MARGIN_LIKELIHOOD * mixedShare +
+    computeGaussian(
+      getMarginSumMm(pair) - getMarginSumMm(crossPair),
+      MARGIN_SUM_SIGMA_MM,
+    )
+  );
 }
 
 function computeAgreement(

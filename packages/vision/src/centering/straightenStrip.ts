@@ -1,10 +1,12 @@
 import {findMaximumIndex} from '../math';
 import {
+  getLineDepthMm,
   getSegmentPosition,
   SEGMENT_COUNT,
   type BorderStrip,
 } from './borderStrip';
 import {findColorSteps, type ColorStep} from './findColorSteps';
+import type {CutEdge} from './locateCutEdges';
 
 /** Displacement at the ends of an edge. 0.6 mm is a print rotated by about one degree. */
 const MAX_SKEW_MM = 0.6;
@@ -13,15 +15,18 @@ const MAX_BOW_MM = 0.36;
 const SEARCH_STEP_MM = 0.04;
 /** Shallower steps belong to the card's cut edge, which a rotated print is not parallel to. */
 const MIN_PRINT_DEPTH_MM = 0.6;
+/** Weaker steps are mostly texture; they are many and add little to a sum of squared weights. */
+const MIN_ALIGNMENT_WEIGHT = 0.25;
 const HISTOGRAM_BIN_MM = 0.04;
-const HISTOGRAM_BIN_COUNT = 320;
+const HISTOGRAM_BIN_COUNT = 360;
 /** Share of the score given up per millimetre of displacement, so that a strip without lines stays as it is. */
 const DISPLACEMENT_PENALTY = 0.12;
 
 export interface StraightenedStrip extends BorderStrip {
-  /** Per segment, how much deeper than their mean the printed lines lie. */
+  cutEdge: CutEdge;
+  /** Per segment, the depth of a curve that follows `cutEdge` on average and is parallel to the printed lines. */
   offsetsMm: Float32Array;
-  /** The linear part of `offsetsMm`, at the end of the edge. */
+  /** Growth of the print's distance from `cutEdge`, from the middle to the end of the edge. */
   skewMm: number;
   /** Colour steps with their segment's offset subtracted. */
   steps: ColorStep[];
@@ -45,7 +50,8 @@ function scoreAlignment(
       Math.max(0, (depthMm - offsetsMm[segment]) / HISTOGRAM_BIN_MM) | 0
     ] += weight * weight;
   }
-  let energy = 0;
+  // Starting above 0 lets the displacement penalty decide when there are no steps.
+  let energy = 1;
   for (let bin = 1; bin < HISTOGRAM_BIN_COUNT - 1; bin++) {
     const smoothed =
       histogram[bin - 1] + 2 * histogram[bin] + histogram[bin + 1];
@@ -72,25 +78,44 @@ function searchDisplacement(
   return displacements[findMaximumIndex(scores)];
 }
 
-/** Estimates the skew and bow of a strip's printed lines relative to the card's edge. Mean depths are unchanged. */
-export function straightenStrip(strip: BorderStrip): StraightenedStrip {
+function subtractOffsets(
+  steps: readonly ColorStep[],
+  offsetsMm: Float32Array,
+): ColorStep[] {
+  return steps.map(({segment, depthMm, weight}) => ({
+    segment,
+    depthMm: depthMm - offsetsMm[segment],
+    weight,
+  }));
+}
+
+/** Estimates the skew and bow of a strip's printed lines relative to `cutEdge`, which becomes depth 0. */
+export function straightenStrip(
+  strip: BorderStrip,
+  cutEdge: CutEdge,
+): StraightenedStrip {
+  const cutDepthsMm = new Float32Array(SEGMENT_COUNT).map((_, segment) =>
+    getLineDepthMm(cutEdge, getSegmentPosition(segment)),
+  );
   const steps = findColorSteps(strip);
-  const printSteps = steps.filter(step => step.depthMm > MIN_PRINT_DEPTH_MM);
+  const strongSteps = steps.filter(step => step.weight > MIN_ALIGNMENT_WEIGHT);
+  const printSteps = subtractOffsets(strongSteps, cutDepthsMm).filter(
+    step => step.depthMm > MIN_PRINT_DEPTH_MM,
+  );
   const skewMm = searchDisplacement(printSteps, MAX_SKEW_MM, value =>
     computeOffsets(value, 0),
   );
   const bowMm = searchDisplacement(printSteps, MAX_BOW_MM, value =>
     computeOffsets(skewMm, value),
   );
-  const offsetsMm = computeOffsets(skewMm, bowMm);
+  const offsetsMm = computeOffsets(skewMm, bowMm).map(
+    (offsetMm, segment) => offsetMm + cutDepthsMm[segment],
+  );
   return {
     ...strip,
+    cutEdge,
     offsetsMm,
     skewMm,
-    steps: steps.map(({segment, depthMm, weight}) => ({
-      segment,
-      depthMm: depthMm - offsetsMm[segment],
-      weight,
-    })),
+    steps: subtractOffsets(steps, offsetsMm),
   };
 }
