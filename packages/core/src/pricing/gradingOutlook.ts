@@ -64,9 +64,10 @@ export function computeGradingOutlook(
   const outcomes = allOutcomes.filter(
     ({grade}) => grade <= Math.ceil(gradeRange.maxGrade),
   );
+  const breakEvenGrade = findBreakEvenGrade(outcomes);
   return {
     outcomes,
     verdict: getVerdict(outcomes),
-    breakEvenGrade: findBreakEvenGrade(allOutcomes),
+    breakEvenGrade: breakEvenGrade === 'none' ? findBreakEvenGrade(allOutcomes) : breakEvenGrade,
   };
 }

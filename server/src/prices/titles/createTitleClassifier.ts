@@ -72,7 +72,7 @@ export function createTitleClassifier(
       (year === 'match' ||
         !isSports ||
         identity.year === null ||
-        /\b(rc|rookie)\b/.test(words)) &&
+        /\b(rc|rookie|young guns)\b/.test(words)) &&
       countUnexplainedWords(ordinaryWords) <=
         (isSports ? 0 : MAX_UNEXPLAINED_GAME_WORD_COUNT)
     );

@@ -7,7 +7,7 @@ export type FieldMatch = 'match' | 'conflict' | 'absent';
 const UNRELATED_NUMBER_PATTERN = new RegExp(
   [
     /#\s?1 (?:overall|draft|pick|prospect)/,
-    /\b(?:jersey|cert|pop|series|ser|serie)\W{0,3}\d+\b/,
+    /\b(?:jersey|cert|pop|series|auction|item|sku)\W{0,3}\d+\b/,
     /#\s?\d{5,}/,
     /\b(?:psa|bgs|sgc|cgc|csg|tag|beckett|graded?|mint|mt|nm)[\s-]?(?:10|\d(?:\.5)?)\b(?!\/\d\d\d)/,
     /\b(?:19|20)\d\d[-/](?:19|20)?\d\d\b/,

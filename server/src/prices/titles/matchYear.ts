@@ -11,8 +11,9 @@ const SEASON_CATEGORIES: readonly Category[] = [
 /** The year of an honour, as in "HOF 2007" or "2020 MVP". */
 const HONOUR_YEAR_PATTERN =
   /(?<=\d\d.*)(?:\b(?:hof|class of) (?:19|20)\d\d\b|\b(?:19|20)\d\d (?:[an]l |nba |nfl |nhl |sb |ws )?(?:mvp|roy|hof|champs?|champions?|super bowl|world series)\b)/g;
+/** After "#", "/" or a lone asterisk, four digits are a card number, a print run or a stock code. */
 const FULL_YEAR_PATTERN =
-  /(?<![#/\w])(18[6-9]\d|19\d\d|20[0-4]\d)(?:[-/](?:19|20)?(\d\d?))?(?!\d)/g;
+  /(?<![#/\w]|\s\*)(18[6-9]\d|19\d\d|20[0-4]\d)(?:[-/](?:19|20)?(\d\d?))?(?!\d)/g;
 const SHORT_YEAR_PATTERN =
   /(?<![#/\w.-])(?:(\d\d)[-/](\d\d)|'(\d\d))(?![\w/])/g;
 

@@ -4,7 +4,7 @@ import {createTermPattern} from './normalizeTitle';
 export const NEUTRAL_PHRASE_PATTERN = createTermPattern(`
   (?:red|white) sox, blue (?:jays|jackets|devils), red (?:wings|raiders|bulls?|hot), green bay, black hawks, new jersey, ice hockey,
   gold (?:glove|cup|medal), silver slugger, (?:gold|silver|black) label, ultra (?:rare|pro), jersey number, team japan,
-  black mamba, (?:blue|white|gr[ae]y|red|black|green|home|away|road) (?:jersey|jr?sy|shirt|uniform)
+  mba (?:gold|silver), black mamba, (?:blue|white|gr[ae]y|red|black|green|home|away|road) (?:jersey|jr?sy|shirt|uniform)
 `);
 
 /** Words that say nothing about which card is for sale: places, teams, positions, condition and praise. */
@@ -27,7 +27,7 @@ export const NEUTRAL_WORD_PATTERN = createTermPattern(`
   pokemon, yugioh, mtg, gathering, konami, wotc, nintendo, tcg, ccg, trading, game, english, eng, unlimited, regular, nonfoil, nonholo,
   holo, common, uncommon, rare, mythic, super, secret, cards?, base, single, number, rookies?, rated, true, hof, hall, fame, mvp, roy, goat,
   legend, champ, champions?, bowl, vintage, original, authentic, iconic, psa, bgs, sgc, cgc, csg, tag, beckett, graded?, ungraded,
-  raw, slab, gem, mint, near, nmt, nrmt, exmt, vgex, excellent, very, good, fair, poor, pristine, condition, lightly, moderately,
+  raw, slab, gem, mint, near, nmt, nmmt, nrmt, exmint, exmt, vgex, excellent, very, good, fair, poor, pristine, condition, lightly, moderately,
   heavily, played, damaged, creased?, centered, centering, sharp, corners, clean, nice, beautiful, great, hot, invest, investment,
   pack, fresh, pop, low, high, subs?, subgrades, quad, ready, possible, free, fast, ship, shipping, see, pics, photos, look, wow,
   amazing, awesome, gorgeous, stunning, perfect, flawless, beauty, grail, looks, better, nicer, well, dead, eye, appeal, easy, potential,

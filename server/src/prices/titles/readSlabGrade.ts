@@ -22,7 +22,7 @@ const COMPANY_GRADE_PATTERN = new RegExp(
 const COMPANY_PATTERN = new RegExp(`\\b(${DISTINCT_COMPANIES})\\b`);
 /** A grade apart from its company, as in "PSA Jordan graded 8" or "Gem Mint 10 PSA". */
 const DETACHED_GRADE_PATTERN = new RegExp(
-  `\\b(?:graded?|mint|mt|nm)[\\s:+-]*${GRADE}(?!/)`,
+  `\\b(?:graded?|gem|mint|mt|nm)[\\s:+-]*${GRADE}(?!/)`,
 );
 
 /** Text before a grade that makes it the seller's guess or a comparison. */
@@ -34,7 +34,8 @@ const SPECULATIVE_SUFFIX_PATTERN = new RegExp(
 );
 const UNGRADED_PATTERN =
   /\b(?:raw|un-?graded|(?:not|non|never|be|get|it|pre)[ -]graded)\b/;
-const SLAB_PATTERN = /\b(?:graded|slab(?:bed)?|encapsulated)\b/;
+/** A slab of an unnamed company. A decimal grade counts, since sellers estimate in whole numbers or words. */
+const SLAB_PATTERN = /\b(?:graded|slab(?:bed)?|encapsulated)\b|\s[1-9]\.[05](?:$|\s(?!.*\?))/;
 const AUTHENTIC_PATTERN = new RegExp(
   `\\b(?:${DISTINCT_COMPANIES})[\\s/-]*(?:auth(?:entic)?|altered|dna)\\b`,
 );

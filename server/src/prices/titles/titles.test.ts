@@ -37,6 +37,7 @@ const CASES = [
     match ANDRÉS GREEN 2011 Topps US 175 rookie, blue jersey, 3x MVP
     match 2011 Topps Update Series Andres Green RC Boston NM-MT
     match 2011 Topps Update #175 Andres Green HOF 2031
+    match Item #2: 2011 Topps Update Andres Green #US175 *1999
     other_card 2011 Topps Update Andres Green #US176
     other_card 2011 Topps Update Andres Green Diamond Duos
     other_card 2011 Topps Chrome Update Andres Green #US175
@@ -135,6 +136,7 @@ test.each([
   ['PSA 1st Edition graded 7', 'PSA', 7],
   ['PSA Authentic', 'PSA', null],
   ['Slabbed rookie', null, null],
+  ['Rookie 9.5 with subgrades', null, null],
 ])('reads the slab in "%s"', (title, company, grade) => {
   expect(readSlabGrade(title)).toEqual({company, grade});
 });
