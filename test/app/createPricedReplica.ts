@@ -4,11 +4,20 @@ import {openMigratedDatabase} from '../../src/services/database/openMigratedData
 import {REPLICA_MIGRATIONS} from '../../src/services/replica/replicaMigrations';
 import {MemorySqlite} from './MemorySqlite';
 
-const NUMBERS_SQL = 'WITH RECURSIVE numbers (n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM numbers WHERE n < ?1)';
+const NUMBERS_SQL =
+  'WITH RECURSIVE numbers (n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM numbers WHERE n < ?1)';
 
 /** Returns a replica whose card N cost N cents and rose by N cents with each weekly snapshot, the last at `now`. */
-export async function createPricedReplica(cardCount: number, weekCount: number, now: Date): Promise<SqliteDatabase> {
-  const database = await openMigratedDatabase(new MemorySqlite(), 'replica', REPLICA_MIGRATIONS);
+export async function createPricedReplica(
+  cardCount: number,
+  weekCount: number,
+  now: Date,
+): Promise<SqliteDatabase> {
+  const database = await openMigratedDatabase(
+    new MemorySqlite(),
+    'replica',
+    REPLICA_MIGRATIONS,
+  );
   await database.executeBatch([
     {
       sql: `${NUMBERS_SQL}

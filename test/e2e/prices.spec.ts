@@ -58,15 +58,22 @@ test('check 9: save and refresh price', async ({page, server}) => {
   server.marketSource.enqueueOutcomes(buildMarket(150), buildMarket(180));
   await getButton(page, 'Refresh price').click();
   await expect(chart).toHaveAccessibleName(/1 point: \$150\.00/);
-  await saveSectionScreenshots(getHeading(page, 'Michael Jordan'), 'value-one-point');
+  await saveSectionScreenshots(
+    getHeading(page, 'Michael Jordan'),
+    'value-one-point',
+  );
 
   server.clock.advanceTime(2 * DAY_MS);
   // The button ignores a press that follows another as closely as a double tap.
   await expect(async () => {
     await getButton(page, 'Refresh price').click();
-    await expect.poll(() => server.marketSource.queries.length, {timeout: 5000}).toBe(3);
+    await expect
+      .poll(() => server.marketSource.queries.length, {timeout: 5000})
+      .toBe(3);
   }).toPass();
-  await expect(chart).toHaveAccessibleName(/2 points: from \$150\.00 .* to \$180\.00/);
+  await expect(chart).toHaveAccessibleName(
+    /2 points: from \$150\.00 .* to \$180\.00/,
+  );
   await expect(chart.getByTestId('chart-point')).toHaveCount(2);
 
   await dragToFirstPoint(chart);
@@ -82,12 +89,20 @@ test('check 9: save and refresh price', async ({page, server}) => {
   await expect(getButton(page, /Michael Jordan/)).toContainText('$180.00');
 });
 
-test('a failed price is retried, and the value follows an exclusion and its undoing', async ({page, server}) => {
-  const listings = buildListings([1000, 2000, 3000, 90000]).map(listing => ({...listing, id: `v1|${listing.id}|0`}));
+test('a failed price is retried, and the value follows an exclusion and its undoing', async ({
+  page,
+  server,
+}) => {
+  const listings = buildListings([1000, 2000, 3000, 90000]).map(listing => ({
+    ...listing,
+    id: `v1|${listing.id}|0`,
+  }));
   server.marketSource.enqueueOutcomes(new Error('timeout'), listings);
   await startAnonymously(page);
   await submitSampleCard(page, 'identify');
-  await expect(getVisibleText(page, "We couldn't get listings from eBay")).toBeVisible();
+  await expect(
+    getVisibleText(page, "We couldn't get listings from eBay"),
+  ).toBeVisible();
   await saveScreenshots(page, 'price-unavailable');
   await getButton(page, 'Refresh price').click();
 
@@ -95,40 +110,67 @@ test('a failed price is retried, and the value follows an exclusion and its undo
   await expect(value).toContainText('$25.00');
   await getButton(page, /^Exclude .*listing 4/).click();
   await expect(value).toContainText('$20.00');
-  await saveSectionScreenshots(getHeading(page, 'Comparables'), 'price-excluded');
+  await saveSectionScreenshots(
+    getHeading(page, 'Comparables'),
+    'price-excluded',
+  );
   await getButton(page, /^Exclude .*listing 1/).click();
   await expect(value).toContainText('Not enough market data');
   await getButton(page, /^Restore .*listing 4/).click();
   await expect(value).toContainText('$30.00');
 });
 
-test('"Worth grading?" follows the fees and concludes nothing without prices', async ({page, server}) => {
-  server.marketSource.enqueueOutcomes(...[100, 120, 200, 450, 2000].map(buildMarket));
+test('"Worth grading?" follows the fees and concludes nothing without prices', async ({
+  page,
+  server,
+}) => {
+  server.marketSource.enqueueOutcomes(
+    ...[100, 120, 200, 450, 2000].map(buildMarket),
+  );
   await startAnonymously(page);
   await submitSampleCard(page, 'grade');
   await expect(getVisibleText(page, '3 listings')).toBeVisible();
   expect(server.marketSource.queries).toHaveLength(1);
 
   await getButton(page, 'Compare PSA prices').click();
-  for (const text of ['It needs PSA 8 to break even', '−$25.00', '+$55.00', '+$305.00', 'PSA 7–9 is an estimate']) {
+  for (const text of [
+    'It needs PSA 8 to break even',
+    '−$25.00',
+    '+$55.00',
+    '+$305.00',
+    'PSA 7–9 is an estimate',
+  ]) {
     await expect(getVisibleText(page, text)).toBeVisible();
   }
-  await saveSectionScreenshots(getHeading(page, 'Worth grading?'), 'worth-grading');
+  await saveSectionScreenshots(
+    getHeading(page, 'Worth grading?'),
+    'worth-grading',
+  );
   await saveAmount(page, 'Grading fee', '150');
-  await expect(getVisibleText(page, 'It needs PSA 9 to break even')).toBeVisible();
+  await expect(
+    getVisibleText(page, 'It needs PSA 9 to break even'),
+  ).toBeVisible();
 
   await getButton(page, /^Exclude .*listing 1/).click();
-  await expect(getVisibleText(page, "we can't say whether grading pays")).toBeVisible();
+  await expect(
+    getVisibleText(page, "we can't say whether grading pays"),
+  ).toBeVisible();
   await expect(getVisibleText(page, 'break even')).toHaveCount(0);
 });
 
-test('the portfolio shows price moves and purchase gains, but not added cards', async ({page, server}) => {
+test('the portfolio shows price moves and purchase gains, but not added cards', async ({
+  page,
+  server,
+}) => {
   server.clock.advanceTime(-28 * DAY_MS);
   const {token} = await startAnonymously(page);
   const client = new TestClient(server.url, token);
   async function saveCard(patch: object) {
     const {card} = await client.scanCard();
-    await client.sendRequest('PATCH', `/cards/${card.id}`, {...patch, savedAt: card.createdAt});
+    await client.sendRequest('PATCH', `/cards/${card.id}`, {
+      ...patch,
+      savedAt: card.createdAt,
+    });
     return card.id;
   }
   async function setPrice(cardId: string, dollars: number) {
@@ -147,20 +189,29 @@ test('the portfolio shows price moves and purchase gains, but not added cards', 
   await page.reload();
   await page.getByRole('tab', {name: 'Collection'}).click();
   await expect(getVisibleText(page, '+$80.00 (6.3%)')).toBeVisible();
-  await expect(getChart(page, 'Collection value')).toHaveAccessibleName(/from \$1,280\.00 .* to \$1,360\.00/);
+  await expect(getChart(page, 'Collection value')).toHaveAccessibleName(
+    /from \$1,280\.00 .* to \$1,360\.00/,
+  );
   await saveScreenshots(page, 'collection-chart');
 
   await getButton(page, 'Top movers').click();
-  await expect(getButton(page, 'Anders Thornby, −$20.00 (25.0%)')).toBeVisible();
+  await expect(
+    getButton(page, 'Anders Thornby, −$20.00 (25.0%)'),
+  ).toBeVisible();
   await expect(getButton(page, /New Arrival/)).toHaveCount(0);
   await saveScreenshots(page, 'portfolio');
   await getButton(page, 'Mateo Calloway, +$100.00 (50.0%)').click();
   await saveAmount(page, 'Purchase price', 'abc');
-  await expect(getVisibleText(page, 'Enter an amount such as 12.50.')).toBeVisible();
+  await expect(
+    getVisibleText(page, 'Enter an amount such as 12.50.'),
+  ).toBeVisible();
   await page.getByRole('textbox', {name: 'Paid for one copy'}).fill('200');
   await page.keyboard.press('Enter');
   await expect(getVisibleText(page, '−$100.00 (25.0%)')).toBeVisible();
-  await saveSectionScreenshots(getHeading(page, 'Value over time'), 'value-history');
+  await saveSectionScreenshots(
+    getHeading(page, 'Value over time'),
+    'value-history',
+  );
   await getButton(page, 'List daily values').click();
   await expect(page.getByRole('dialog')).toContainText('$114.00');
   await saveScreenshots(page, 'value-list');
@@ -169,7 +220,9 @@ test('the portfolio shows price moves and purchase gains, but not added cards', 
   await goBack(page);
   await expect(getVisibleText(page, '$400.00')).toBeVisible();
   await page.getByRole('radio', {name: '7 days'}).click();
-  await expect(getChart(page, 'Collection value')).toHaveAccessibleName(/8 points/);
+  await expect(getChart(page, 'Collection value')).toHaveAccessibleName(
+    /8 points/,
+  );
   await expect(getButton(page, /Anders Thornby/)).toHaveCount(0);
   await page.setViewportSize({width: 320, height: 844});
   await saveScreenshots(page, 'portfolio-narrow');

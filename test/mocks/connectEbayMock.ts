@@ -25,5 +25,5 @@ export async function connectEbayMock(
     createEbayMarketSource(server.dependencies, ebayOptions);
   const source = createSource();
   server.dependencies.marketSource = source;
-  return {ebay, source, createSource};
+  return {ebay, ebayOptions, source, createSource};
 }

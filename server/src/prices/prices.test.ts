@@ -193,6 +193,28 @@ test.each([
   },
 );
 
+test('exclusions follow a card into an account, and go when the account is deleted', async () => {
+  await requestPrice('GET');
+  await requestExclusion('PUT', 1);
+  const {id: cardId} = await getCard();
+  const credentials = {
+    email: 'collector@example.com',
+    password: 'a long test password',
+  };
+  const account = await createTestUser(server);
+  await account.sendRequest('POST', '/auth/link-email', credentials);
+  await user.sendRequest('POST', '/auth/login', credentials);
+  user = account;
+  expect((await requestPrice('POST')).sampleCount).toBe(11);
+  await account.sendRequest('DELETE', '/account');
+  await server.runPendingJobs();
+  const {rows} = await server.pool.query(
+    'SELECT FROM excluded_listings WHERE card_id = $1',
+    [cardId],
+  );
+  expect(rows).toEqual([]);
+});
+
 test('a corrected identification clears the exclusions', async () => {
   await requestPrice('GET');
   await requestExclusion('PUT', 1);

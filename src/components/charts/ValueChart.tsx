@@ -75,7 +75,7 @@ export function ValueChart({
       <AppText variant="caption" color="onSurfaceVariant">
         {hasTrend
           ? `Low ${low} · High ${high}`
-          : 'One price so far. The line starts with a price on another day.'}
+          : 'Refresh the price on another day to see a trend.'}
       </AppText>
       {isListOpen && (
         <AppDialog

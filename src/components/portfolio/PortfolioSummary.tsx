@@ -90,7 +90,7 @@ export function PortfolioSummary(): ReactElement | null {
     return null;
   }
   return points.length === 1 ? (
-    <SummaryRow caption="Price changes appear from tomorrow." />
+    <SummaryRow caption="Your value chart starts tomorrow." />
   ) : (
     <TrendSummary points={points} />
   );

@@ -72,13 +72,12 @@ export function PriceBlock({cardId}: {cardId: string}): ReactElement {
           </AppText>
         </View>
       )}
-      {price && price.status !== 'unavailable' && (
-        <ComparableList
-          cardId={cardId}
-          comparables={price.status === 'ok' ? price.comparables : []}
-          excludedComparables={price.excludedComparables}
+      {price?.status === 'ok' && card?.serialNumber && !card.variant ? (
+        <Notice
+          tone="warning"
+          message="Your copy is numbered, but these prices are for the base card. Edit the identification and add its variant."
         />
-      )}
+      ) : null}
       {price?.status === 'ok' &&
         refresh.data &&
         refresh.data.status !== 'ok' && (
@@ -97,6 +96,13 @@ export function PriceBlock({cardId}: {cardId: string}): ReactElement {
           label="Refresh price"
           isLoading={refresh.isPending}
           onPress={() => refresh.mutate()}
+        />
+      )}
+      {price && price.status !== 'unavailable' && (
+        <ComparableList
+          cardId={cardId}
+          comparables={price.status === 'ok' ? price.comparables : []}
+          excludedComparables={price.excludedComparables}
         />
       )}
     </Section>

@@ -10,7 +10,7 @@ const VERDICTS: Record<
     message:
       'Likely worth grading: it pays at every grade in the estimated range.',
   },
-  mixed: {tone: 'warning', message: 'It depends on the grade.'},
+  mixed: {tone: 'warning', message: 'Grading could go either way.'},
   loss: {
     tone: 'warning',
     message:

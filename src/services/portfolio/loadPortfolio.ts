@@ -16,7 +16,7 @@ export type PeriodDayCount = (typeof PERIOD_DAY_COUNTS)[number];
 export const DEFAULT_PERIOD_DAY_COUNT: PeriodDayCount = 30;
 
 /** The replica runs one statement at a time, so the Collection list waits for at most this many cards. */
-const PAGE_SIZE = 500;
+const PAGE_SIZE = 250;
 
 export interface Portfolio {
   trends: Record<PeriodDayCount, PortfolioTrend>;

@@ -68,6 +68,9 @@ export function computeGradingOutlook(
   return {
     outcomes,
     verdict: getVerdict(outcomes),
-    breakEvenGrade: breakEvenGrade === 'none' ? findBreakEvenGrade(allOutcomes) : breakEvenGrade,
+    breakEvenGrade:
+      breakEvenGrade === 'none'
+        ? findBreakEvenGrade(allOutcomes)
+        : breakEvenGrade,
   };
 }

@@ -8,8 +8,18 @@ import {computeSeriesChange, valueHolding} from './valuation';
 const DAY_ENDS_MS = [10, 20, 30, 40];
 
 function buildHolding(cardId, savedAtMs, centsByTime, quantity = 1) {
-  const prices = Object.entries(centsByTime).map(([timeMs, valueCents]) => ({timeMs: Number(timeMs), valueCents}));
-  return {cardId, savedAtMs, prices, quantity, purchasePrice: null, estimatedValue: prices.length > 0 ? prices.at(-1).valueCents / 100 : null};
+  const prices = Object.entries(centsByTime).map(([timeMs, valueCents]) => ({
+    timeMs: Number(timeMs),
+    valueCents,
+  }));
+  return {
+    cardId,
+    savedAtMs,
+    prices,
+    quantity,
+    purchasePrice: null,
+    estimatedValue: prices.length > 0 ? prices.at(-1).valueCents / 100 : null,
+  };
 }
 
 test('values a holding in exact cents, and has no gain without both prices', () => {
@@ -23,7 +33,11 @@ test('values a holding in exact cents, and has no gain without both prices', () 
     {valueCents: 500, costCents: 0, gain: {amountCents: 500, fraction: null}},
     {valueCents: null, costCents: 500, gain: null},
   ]);
-  expect(computePurchaseTotals(holdings)).toMatchObject({cardCount: 2, costCents: 30, gain: {amountCents: 560}});
+  expect(computePurchaseTotals(holdings)).toMatchObject({
+    cardCount: 2,
+    costCents: 30,
+    gain: {amountCents: 560},
+  });
 });
 
 test('a trend carries prices forward and ignores moves from before a card was saved', () => {
@@ -35,27 +49,48 @@ test('a trend carries prices forward and ignores moves from before a card was sa
     ],
     DAY_ENDS_MS,
   );
-  expect(points.map(point => point.valueCents)).toEqual([1200, 1200, 1300, 1290]);
-  expect(gainers).toEqual([{cardId: 'rising', change: {amountCents: 100, fraction: 0.5}}]);
-  expect(losers).toEqual([{cardId: 'added', change: {amountCents: -10, fraction: -0.01}}]);
+  expect(points.map(point => point.valueCents)).toEqual([
+    1200, 1200, 1300, 1290,
+  ]);
+  expect(gainers).toEqual([
+    {cardId: 'rising', change: {amountCents: 100, fraction: 0.5}},
+  ]);
+  expect(losers).toEqual([
+    {cardId: 'added', change: {amountCents: -10, fraction: -0.01}},
+  ]);
 });
 
 test('a trend starts on the first day with a saved and priced card', () => {
   expect(computePortfolioTrend([], DAY_ENDS_MS).points).toEqual([]);
-  expect(computePortfolioTrend([buildHolding('new', 35, {35: 100})], DAY_ENDS_MS).points).toEqual([{timeMs: 40, valueCents: 100}]);
+  expect(
+    computePortfolioTrend([buildHolding('new', 35, {35: 100})], DAY_ENDS_MS)
+      .points,
+  ).toEqual([{timeMs: 40, valueCents: 100}]);
 });
 
 test('cards added or first priced at any time cause no gain, and the trend ends on the total', () => {
   const timeArbitrary = fc.integer({min: 0, max: 50});
   const holdingArbitrary = fc
-    .tuple(timeArbitrary, timeArbitrary, fc.nat(1e8), fc.integer({min: 1, max: 9999}))
-    .map(([savedAtMs, pricedAtMs, valueCents, quantity]) => buildHolding('card', savedAtMs, {[pricedAtMs]: valueCents}, quantity));
+    .tuple(
+      timeArbitrary,
+      timeArbitrary,
+      fc.nat(1e8),
+      fc.integer({min: 1, max: 9999}),
+    )
+    .map(([savedAtMs, pricedAtMs, valueCents, quantity]) =>
+      buildHolding('card', savedAtMs, {[pricedAtMs]: valueCents}, quantity),
+    );
   fc.assert(
     fc.property(fc.array(holdingArbitrary, {minLength: 1}), holdings => {
       const {points, gainers} = computePortfolioTrend(holdings, DAY_ENDS_MS);
       expect(computeSeriesChange(points).amountCents).toBe(0);
       expect(gainers).toEqual([]);
-      expect(points.at(-1).valueCents).toBe(holdings.reduce((sum, {prices, quantity}) => sum + prices[0].valueCents * quantity, 0));
+      expect(points.at(-1).valueCents).toBe(
+        holdings.reduce(
+          (sum, {prices, quantity}) => sum + prices[0].valueCents * quantity,
+          0,
+        ),
+      );
     }),
     {seed: 1},
   );
@@ -71,16 +106,38 @@ test.each([
   [[90, 145, 300, null], 100, 'mixed', 8],
   [[90, null, 300, 900], 100, 'unknown', 'unknown'],
   [[150, 200, 300, 900], null, 'unknown', 'unknown'],
-])('PSA 7 to 10 at %j against %s ungraded is %s, breaking even at %s', (medians, ungradedValue, verdict, breakEvenGrade) => {
-  const prices = medians.map((median, index) => ({grade: 7 + index, median, sampleCount: 3}));
-  expect(computeGradingOutlook(prices, {minGrade: 7, maxGrade: 9}, ungradedValue, 4500)).toMatchObject({
-    verdict,
-    breakEvenGrade,
-    outcomes: [{grade: 7}, {grade: 8}, {grade: 9}],
-  });
-});
+])(
+  'PSA 7 to 10 at %j against %s ungraded is %s, breaking even at %s',
+  (medians, ungradedValue, verdict, breakEvenGrade) => {
+    const prices = medians.map((median, index) => ({
+      grade: 7 + index,
+      median,
+      sampleCount: 3,
+    }));
+    expect(
+      computeGradingOutlook(
+        prices,
+        {minGrade: 7, maxGrade: 9},
+        ungradedValue,
+        4500,
+      ),
+    ).toMatchObject({
+      verdict,
+      breakEvenGrade,
+      outcomes: [{grade: 7}, {grade: 8}, {grade: 9}],
+    });
+  },
+);
 
 test('reads typed amounts and refuses other text', () => {
-  expect(['', '0', ' $1,200.5', '1,200', '12,50', '.5'].map(text => amountTextSchema.parse(text))).toEqual([null, 0, 1200.5, 1200, 12.5, 0.5]);
-  expect(['-1', '1e3', '1.234', '1,2,3', '.', '100000001'].filter(text => amountTextSchema.safeParse(text).success)).toEqual([]);
+  expect(
+    ['', '0', ' $1,200.5', '1,200', '12,50', '.5'].map(text =>
+      amountTextSchema.parse(text),
+    ),
+  ).toEqual([null, 0, 1200.5, 1200, 12.5, 0.5]);
+  expect(
+    ['-1', '1e3', '1.234', '1,2,3', '.', '100000001'].filter(
+      text => amountTextSchema.safeParse(text).success,
+    ),
+  ).toEqual([]);
 });

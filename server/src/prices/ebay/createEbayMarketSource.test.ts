@@ -7,6 +7,7 @@ import {buildErrorOutcome, buildItem} from '../../../../test/mocks/EbayMock';
 import {buildIdentification} from '../../../../test/support/factories';
 import {startTestServer} from '../../../../test/support/startTestServer';
 import {TestClient} from '../../../../test/support/TestClient';
+import {createMarketSource} from '../createMarketSource';
 
 const TITLE = '1986 Fleer Michael Jordan #57';
 const QUERY = buildIdentification();
@@ -66,6 +67,29 @@ test('searches the category and condition, and keeps only single fixed-price cop
   );
   expect(rows[0].result).toContain(TITLE);
   expect(rows[0].result).not.toContain('private-');
+});
+
+test('is configured by the settings, and searches game cards in their own category', async () => {
+  const {ebay, ebayOptions} = await startMarket();
+  expect(createMarketSource(server.dependencies)).toBeNull();
+  const settings = {
+    ...server.dependencies.settings,
+    EBAY_API_URL: `${ebayOptions.apiUrl}/`,
+    EBAY_CLIENT_ID: ebayOptions.clientId,
+    EBAY_CLIENT_SECRET: ebayOptions.clientSecret,
+  };
+  await createMarketSource({...server.dependencies, settings}).searchListings({
+    ...QUERY,
+    category: 'pokemon',
+    subjectName: 'Squirtle',
+    setName: 'Scarlet & Violet 151',
+    cardNumber: '007/165',
+    variant: 'Reverse holo',
+  });
+  expect(ebay.searches[0]).toMatchObject({
+    q: 'squirtle reverse 007/165 151',
+    category_ids: '183454',
+  });
 });
 
 test('prices a slab from its own company and grade, which it names once other grades fill the page', async () => {

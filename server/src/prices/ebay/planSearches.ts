@@ -1,8 +1,10 @@
 import {type Category, isSportsCategory} from '@mintgauge/core';
-import {deburr, uniq} from 'es-toolkit';
+import {uniq} from 'es-toolkit';
 import type {MarketQuery} from '../MarketSource';
+import {getSetName, OPTIONAL_SET_WORD_PATTERN} from '../titles/matchProduct';
 import {NAME_SUFFIX_PATTERN} from '../titles/matchSubject';
 import {listRequiredVariantWords} from '../titles/matchVariant';
+import {foldText} from '../titles/normalizeTitle';
 import type {BrowseSearch} from './browseProtocol';
 
 /** eBay cuts `q` at 100 characters. The rest is reserved for a company and a grade, as in " BGS 9.5". */
@@ -20,10 +22,9 @@ function listCategoryIds(category: Category): string[] {
 
 /** Joins as many distinct words as fit. Punctuation stays only inside a word, where eBay reads no operator. */
 function joinKeywords(parts: (string | number | null)[]): string {
-  const words = deburr(parts.join(' '))
-    .toLowerCase()
-    .replace(/’/g, "'")
-    .match(/[\p{L}\p{N}]+(?:['./-][\p{L}\p{N}]+)*/gu);
+  const words = foldText(parts.join(' ')).match(
+    /[\p{L}\p{N}]+(?:['./-][\p{L}\p{N}]+)*/gu,
+  );
   return uniq(words ?? []).reduce((keywords, word) => {
     const extendedKeywords = `${keywords} ${word}`.trim();
     return extendedKeywords.length > MAX_CARD_KEYWORDS_LENGTH
@@ -47,7 +48,10 @@ export function planSearches(query: MarketQuery): BrowseSearch[] {
   }
   // Sellers of game cards seldom give the year or the publisher.
   const year = isSports || !(query.setName || cardNumber) ? query.year : null;
-  const setName = query.setName ?? (isSports ? query.manufacturer : null);
+  const setName = foldText(getSetName(query)).replace(
+    OPTIONAL_SET_WORD_PATTERN,
+    '',
+  );
   const qualifiers = [
     ...listRequiredVariantWords(query),
     language?.toLowerCase() === 'english' ? null : language,

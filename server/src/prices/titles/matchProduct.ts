@@ -32,13 +32,22 @@ const GAME_LINE_PATTERN = createTermPattern(`
 `);
 
 /** Words of a set's name that sellers often leave out. */
-const OPTIONAL_SET_WORD_PATTERN = createTermPattern(`
+export const OPTIONAL_SET_WORD_PATTERN = createTermPattern(`
   the, of, and, set, series(?: \\d| one| two)?, edition, panini, pokemon, tcg, baseball, basketball, football, hockey, soccer,
-  (?:scarlet (?:and )?violet|sword (?:and )?shield|sun (?:and )?moon|limited)(?= )
+  (?:scarlet (?:and |& )?violet|sword (?:and |& )?shield|sun (?:and |& )?moon|limited)(?= )
 `);
 
 /** "partial" names some of the set's words, and "absent" none. */
 export type ProductMatch = 'full' | 'partial' | 'absent' | 'conflict';
+
+/** Returns the set's name, or an empty string. A sports card's flagship set bears its maker's name. */
+export function getSetName({
+  category,
+  setName,
+  manufacturer,
+}: CardIdentity): string {
+  return setName ?? (isSportsCategory(category) ? manufacturer : null) ?? '';
+}
 
 export function createProductMatcher(
   identity: CardIdentity,
@@ -46,9 +55,7 @@ export function createProductMatcher(
 ): (titleWords: string) => ProductMatch {
   const isSports = isSportsCategory(identity.category);
   const linePattern = isSports ? SPORTS_LINE_PATTERN : GAME_LINE_PATTERN;
-  const setName = normalizeWords(
-    identity.setName ?? ((isSports && identity.manufacturer) || ''),
-  );
+  const setName = normalizeWords(getSetName(identity));
   const setWords = splitWords(setName.replace(OPTIONAL_SET_WORD_PATTERN, ''));
   const setLines = findTerms(setName, linePattern);
   const exclusivePatterns =

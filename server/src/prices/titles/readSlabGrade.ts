@@ -35,7 +35,8 @@ const SPECULATIVE_SUFFIX_PATTERN = new RegExp(
 const UNGRADED_PATTERN =
   /\b(?:raw|un-?graded|(?:not|non|never|be|get|it|pre)[ -]graded)\b/;
 /** A slab of an unnamed company. A decimal grade counts, since sellers estimate in whole numbers or words. */
-const SLAB_PATTERN = /\b(?:graded|slab(?:bed)?|encapsulated)\b|\s[1-9]\.[05](?:$|\s(?!.*\?))/;
+const SLAB_PATTERN =
+  /\b(?:graded|slab(?:bed)?|encapsulated)\b|\s[1-9]\.[05](?:$|\s(?!.*\?))/;
 const AUTHENTIC_PATTERN = new RegExp(
   `\\b(?:${DISTINCT_COMPANIES})[\\s/-]*(?:auth(?:entic)?|altered|dna)\\b`,
 );
