@@ -26,6 +26,8 @@ import {findAthlete} from './sports/findPlayerNames';
 import {readSportsFields} from './sports/readSportsFields';
 
 const MIN_RULES_LINE_COUNT = 2;
+// The share of the possible sets that must be from one year for an undated card to take it.
+const MIN_YEAR_SHARE = 0.75;
 
 /** A game card has sentences on its front; a sports or entertainment card has only captions. */
 function hasRulesText(front: SideReading): boolean {
@@ -84,11 +86,11 @@ function createIdentities(
   category: Category,
 ): {identity: CardIdentity; candidates: CardIdentity[]} {
   const sets = fields.setName === null ? fields.likelySets : [];
-  const isYearCertain = sets.every(set => set.year === sets[0].year);
+  const isYearLikely = sets.filter(set => set.year === sets[0].year).length >= MIN_YEAR_SHARE * sets.length;
   const identity = {
     category,
     subjectName: fields.names.at(0)?.text ?? MESSAGES.unknownCard,
-    year: fields.year ?? (isYearCertain ? (sets.at(0)?.year ?? null) : null),
+    year: fields.year ?? (isYearLikely ? (sets.at(0)?.year ?? null) : null),
     setName:
       fields.setName ??
       fields.setCodes.at(0) ??

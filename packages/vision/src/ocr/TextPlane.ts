@@ -38,18 +38,15 @@ export function sampleTextBox(
   return warpQuadrilateral(plane.photo, corners, size);
 }
 
-/** Converts `image` to PP-OCR's input: planar BGR scaled to [-1, 1]. */
-export function createInputTensor({
-  data,
-  width,
-  height,
-}: RasterImage): FloatTensor {
+/** Converts `image` to PP-OCR's input: planar BGR, scaled to the range from -`amplitude` to `amplitude`. */
+export function createInputTensor({data, width, height}: RasterImage, amplitude = 1): FloatTensor {
   const pixelCount = width * height;
+  const scale = amplitude / 127.5;
   const values = new Float32Array(pixelCount * CHANNEL_COUNT);
   for (let index = 0, offset = 0; index < pixelCount; index++, offset += 3) {
-    values[index] = data[offset + 2] / 127.5 - 1;
-    values[index + pixelCount] = data[offset + 1] / 127.5 - 1;
-    values[index + 2 * pixelCount] = data[offset] / 127.5 - 1;
+    values[index] = data[offset + 2] * scale - amplitude;
+    values[index + pixelCount] = data[offset + 1] * scale - amplitude;
+    values[index + 2 * pixelCount] = data[offset] * scale - amplitude;
   }
   return {data: values, dims: [1, CHANNEL_COUNT, height, width]};
 }

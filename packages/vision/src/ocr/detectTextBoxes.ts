@@ -7,6 +7,8 @@ import {createInputTensor, sampleTextBox, type TextPlane} from './TextPlane';
 
 // The detector halves its input five times.
 const INPUT_SIZE_STEP = 32;
+// The detector was trained with ImageNet's channel deviation of about 0.226.
+const INPUT_AMPLITUDE = 0.5 / 0.226;
 
 function roundInputSize(pixelCount: number): number {
   return (
@@ -24,7 +26,7 @@ export async function detectTextBoxes(
   const height = roundInputSize(region.thickness * pixelsPerUnit);
   const [{data}] = await runModel(
     buildDetectionModel,
-    createInputTensor(sampleTextBox(plane, region, {width, height})),
+    createInputTensor(sampleTextBox(plane, region, {width, height}), INPUT_AMPLITUDE),
   );
   const scaleX = region.length / width;
   const scaleY = region.thickness / height;

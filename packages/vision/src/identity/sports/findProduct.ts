@@ -111,6 +111,10 @@ function findBrands(text: ProductText): Brand[] {
   return subsidiary ? [subsidiary, ...brands] : brands;
 }
 
+function getBrandRank(product: ProductLine): number {
+  return BRANDS.findIndex(brand => brand.name === product.brandName);
+}
+
 function findProductLine(
   text: ProductText,
   brands: Brand[],
@@ -131,13 +135,14 @@ function findProductLine(
         second.score - first.score ||
         Number(second.product.brandName === brandNames[0]) -
           Number(first.product.brandName === brandNames[0]) ||
+        (brands.length === 0 ? getBrandRank(first.product) - getBrandRank(second.product) : 0) ||
         second.product.phrase.length - first.product.phrase.length,
     )
     .at(0)?.product;
 }
 
 /** Returns the company that made `brand` in `year`. */
-export function getBrandManufacturer(
+function getBrandManufacturer(
   {name, laterOwner, isMostlyLater}: Brand,
   year: number | null,
 ): string {

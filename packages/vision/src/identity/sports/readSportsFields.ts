@@ -3,27 +3,13 @@ import {type CardLine, joinLines, type SideReading} from '../SideReading';
 import {detectLanguage} from '../text/detectLanguage';
 import {
   findLatestYear,
-  removeDuplicates,
+  
   repairDigits,
 } from '../text/printedFields';
+import {findCardNumbers} from './findCardNumbers';
 import {findPlayerNames} from './findPlayerNames';
 import {findProduct, isLegalLine} from './findProduct';
 
-/** Forms of a card number, with how strongly each suggests one. */
-const NUMBER_PATTERNS: [RegExp, number][] = [
-  [/^(?:CARD ?)?(?:N[Oo0]\.? ?(?=\d)|N[Oo0][. ] ?|# ?)([A-Z0-9-]{1,10})$/, 4],
-  [/^(\d{1,3}) ?of ?\d{1,3}$/i, 2],
-  [/^((?=.*[A-Z])(?!\d+-\d)[A-Z0-9]{1,6}-[A-Z0-9]{1,4})$/, 1.5],
-  [/^\W?([1-9]\d{0,2})\W?$/, 1],
-  [/^([A-Z]{1,4}\d{1,3}|\d{1,3}[TU])$/, 0.3],
-  [
-    /^([1-9]\d{0,2}) \p{Lu}\p{L}+ \p{Lu}\p{L}+$|^\p{Lu}\p{L}+ \p{Lu}\p{L}+ ([1-9]\d{0,2})$/u,
-    0,
-  ],
-];
-const NON_NUMBER_PATTERN =
-  /^(?:ALL-|CO-|RD\d|HT|WT|W-L|[123]B-|OF-|SS-|[CGF]-[CGF]$|F[GT]M?-)/;
-const MIN_NUMBER_SCORE = 1.5;
 const SEASON_PATTERN = /((?:19|20)(\d\d)) ?[-/ ] ?(?:19|20)?(\d\d)(?!\d)/;
 const LOGO_YEAR_PATTERN =
   /^(?:(?:FLEER|DONRUSS|SCORE|LEAF|TOPPS|ULTRA|BOWMAN)\W{0,2}([89]\d)|\W?([89]\d) ?(?:FLEER|DONRUSS|ULTRA))$/im;
@@ -33,37 +19,6 @@ const VARIANT_PATTERNS: [RegExp, string][] = [
   [/AUTOGRAPH|^\W?(?:\w+ )?SIGNATURES\W?$/im, 'Autograph'],
   [/(?:GAME|PLAYER|EVENT)[- ]?(?:USED|WORN)|MEMORABILIA|RELIC CARD/i, 'Relic'],
 ];
-
-/** The number stands alone near an edge of the back, usually in a top corner, and is larger than the statistics. */
-function scoreNumberPosition(line: CardLine): number {
-  const isNearSide = Math.abs(line.centerX - 0.5) > 0.28;
-  const edgeScore =
-    line.centerY < 0.24
-      ? 1.5 - 2 * line.centerY
-      : Number(line.centerY > 0.85) * 0.5 - 0.5;
-  return (
-    edgeScore +
-    (isNearSide ? 0.4 : 0) +
-    0.4 * (Math.min(line.heightMm, 5.5) - 2.5) +
-    4 * (line.confidence - 0.95)
-  );
-}
-
-function findCardNumbers(backLines: CardLine[]): string[] {
-  const scoredNumbers = backLines.flatMap(line => {
-    const entry = NUMBER_PATTERNS.find(([pattern]) => pattern.test(line.text));
-    const cardNumber = entry?.[0].exec(line.text)?.slice(1).find(Boolean);
-    return entry && cardNumber && !NON_NUMBER_PATTERN.test(cardNumber)
-      ? [{cardNumber, score: entry[1] + scoreNumberPosition(line)}]
-      : [];
-  });
-  return removeDuplicates(
-    scoredNumbers
-      .filter(({score}) => score >= MIN_NUMBER_SCORE)
-      .sort((first, second) => second.score - first.score)
-      .map(({cardNumber}) => cardNumber),
-  );
-}
 
 /** Returns the first year of a season such as "2024-25", by which hobby catalogs date a release. */
 function findSeasonYear(lines: CardLine[]): number | null {
