@@ -19,7 +19,7 @@ import {
 import type {CatalogCard, CatalogName} from './CatalogEntry';
 import {resolveGameCard} from './matching/resolveGameCard';
 import {resolveSportsCard} from './matching/resolveSportsCard';
-import {createWordQuery} from './searchWords';
+import {createWordQueries} from './searchWords';
 
 const TRIGRAM_LENGTH = 3;
 const MIN_CARDS_PER_NAME = 5;
@@ -52,10 +52,12 @@ export async function searchCatalog(
     categories,
     key.length < TRIGRAM_LENGTH ? `${key}%` : `%${key}%`,
   );
-  let cards =
-    names.length > 0
-      ? await listCardsOfNames(database, names)
-      : await findCardsByWords(database, categories, createWordQuery(query));
+  let cards = names.length > 0 ? await listCardsOfNames(database, names) : [];
+  for (const wordQuery of createWordQueries(query)) {
+    if (cards.length === 0) {
+      cards = await findCardsByWords(database, categories, wordQuery);
+    }
+  }
   if (cards.length === 0) {
     cards = await listCardsOfNames(
       database,

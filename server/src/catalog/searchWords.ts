@@ -5,17 +5,12 @@ export function splitSearchWords(text: string): string[] {
   return splitWords(text).map(word => word.replace(/^0+(?=\d)/, ''));
 }
 
-/** Returns a tsquery that requires every word of `query`. The last may be unfinished, unless it is a number. */
-export function createWordQuery(query: string): string {
+/** Returns tsqueries that require every word of `query`, in the order to try them. The last word may be unfinished. */
+export function createWordQueries(query: string): string[] {
   const words = splitSearchWords(query);
   const lastWord = words.pop() ?? '';
-  if (/^\d+$/.test(lastWord) || words.length === 0) {
-    return [...words, /^\d+$/.test(lastWord) ? lastWord : `${lastWord}:*`].join(
-      ' & ',
-    );
-  }
-  // A single letter is a prefix of too many words to narrow anything.
-  return [...words, ...(lastWord.length > 1 ? [`${lastWord}:*`] : [])].join(
-    ' & ',
-  );
+  // One character is a prefix of too many words to narrow anything, and "4" means card 4 rather than card 47.
+  const prefixTerms = lastWord.length > 1 || words.length === 0 ? [`${lastWord}:*`] : [];
+  const alternatives = /^\d+$/.test(lastWord) ? [[lastWord], prefixTerms] : [prefixTerms];
+  return alternatives.map(terms => [...words, ...terms].join(' & '));
 }

@@ -30,7 +30,7 @@ async function runCommand(): Promise<void> {
       console.error,
     );
     console.log(
-      `Added ${addedCount} rows from ${fileCount} ${fileCount === 1 ? 'file' : 'files'}.`,
+      `Files read: ${fileCount}. Rows added: ${addedCount}.`,
     );
   } finally {
     await pool.end();

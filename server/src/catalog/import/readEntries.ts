@@ -20,7 +20,7 @@ function connectStreams(
 
 /** Yields the file's text without a byte order mark. */
 async function* readText(filePath: string): AsyncGenerator<string> {
-  const decoder = new TextDecoder();
+  const decoder = new TextDecoder('utf-8', {fatal: true});
   for await (const chunk of connectStreams(createReadStream(filePath), [
     /\.gz$/i.test(filePath) ? createGunzip() : new PassThrough(),
   ])) {

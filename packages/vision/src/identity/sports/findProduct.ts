@@ -7,6 +7,7 @@ import {
   RELEASE_QUALIFIERS,
 } from '../facts/products';
 import {type CardLine, joinLines, type SideReading} from '../SideReading';
+import {formatTitle} from '../text/formatName';
 import {containsPhrase, createPhrase, type Phrase} from '../text/phrases';
 import {findCopyrightOwner} from '../text/printedFields';
 import {computeSimilarity} from '../text/textKeys';
@@ -40,6 +41,8 @@ const LOGO_SPELLINGS: [RegExp, string][] = [
     '',
   ],
 ];
+// Panini names the release on every back, as in "2021-22 PANINI - MOSAIC BASKETBALL".
+const PANINI_RELEASE_PATTERN = /\d ?PANINI ?[-—] ?(.{3,40}?) ?(?:BASEBALL|BASKETBALL|FOOTBALL|HOCKEY|SOCCER|RACING|$)/im;
 const EVIDENCE_SCORES = {legalText: 3, logo: 2, fuzzyLogo: 1, prose: 1};
 
 export function isLegalLine(line: {text: string}): boolean {
@@ -178,21 +181,15 @@ function describeProduct(
 }
 
 /** Finds the set and maker of a sports card from its logos and legal lines. */
-export function findProduct(
-  sides: SideReading[],
-  year: number | null,
-): Product {
-  const owner = findCopyrightOwner(
-    sides
-      .flatMap(side => side.lines)
-      .filter(line => !/PROPERTIES|PLAYERS/i.test(line.text)),
-  );
-  return (
-    describeProduct(prepareText(sides), year) ?? {
-      setName: owner,
-      manufacturer: owner,
-    }
-  );
+export function findProduct(sides: SideReading[], year: number | null): Product {
+  const lines = sides.flatMap(side => side.lines);
+  const product = describeProduct(prepareText(sides), year);
+  if (product === null) {
+    const owner = findCopyrightOwner(lines.filter(line => !/PROPERTIES|PLAYERS/i.test(line.text)));
+    return {setName: owner, manufacturer: owner};
+  }
+  const releaseName = PANINI_RELEASE_PATTERN.exec(joinLines(lines))?.[1];
+  return {...product, setName: product.setName ?? (releaseName ? formatTitle(releaseName) : null)};
 }
 
 /** Returns the maker of a release with a name such as "Bowman Chrome" or "Select FIFA". */
