@@ -38,6 +38,12 @@ export const POKEMON_SETS = parseSets(`
   PFL|Phantasmal Flames|2025|94; ASC|Ascended Heroes|2026|217
 `);
 
+/** The sets that Wizards of the Coast published. */
+export const WIZARDS_SETS = POKEMON_SETS.slice(
+  0,
+  POKEMON_SETS.findIndex(set => set.code === 'SK') + 1,
+);
+
 /** Promotional series, by the prefix of their collector numbers. */
 export const POKEMON_PROMO_SETS = parseSets(`
   SWSH|SWSH Black Star Promos; HGSS|HGSS Black Star Promos; SVP|SVP Black Star Promos; MEP|MEP Black Star Promos

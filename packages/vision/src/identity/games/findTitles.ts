@@ -21,7 +21,7 @@ export function cleanTitle(text: string): string {
       /(?<=\p{L}) ?(['’]) ?(?=\p{Lu}{2}|s\b)|(?<=\p{L})(-) (?=\p{L})/gu,
       '$1$2',
     )
-    .replace(/(?<=\p{Ll}) ?[O0Q]+$/u, '')
+    .replace(/(?<=\p{Ll}) ?[\dOQ]+$/u, '')
     .replace(/’/g, "'");
 }
 

@@ -5,6 +5,7 @@ import {
   JAPANESE_POKEMON_SETS,
   POKEMON_PROMO_SETS,
   POKEMON_SETS,
+  WIZARDS_SETS,
 } from '../facts/pokemonSets';
 import {type CardLine, joinLines, type SideReading} from '../SideReading';
 import {detectLanguage, LANGUAGES_BY_CODE} from '../text/detectLanguage';
@@ -24,13 +25,9 @@ import {
   POKEDEX_NUMBER_PATTERN,
 } from './pokemonNames';
 
-// Wizards of the Coast published the English game up to Skyridge, and Media Factory the Japanese one up to 2003.
-const WIZARDS_SETS = POKEMON_SETS.slice(
-  0,
-  POKEMON_SETS.findIndex(set => set.code === 'SK') + 1,
-);
 const WIZARDS_NOTICE_PATTERN = /Wiz|\d{3} ?W[ia]|95\W{0,2}96\W{0,2}98/;
 const FIRST_WESTERN_YEAR = 1999;
+// Media Factory published the Japanese game before this year.
 const FIRST_POKEMON_COMPANY_YEAR = 2003;
 // "PAL EN", after the regulation mark. The language's two small letters are often misread.
 const WESTERN_CODE_PATTERN =

@@ -49,10 +49,13 @@ const CERTIFICATE_FORMS: [GradingCompany, RegExp][] = [
 const NON_DESCRIPTION_PATTERN =
   /^(?:[PF]?SA|PS|B|TAG|SGC|CGC.*|BECKETT.*|AUTO ?\d+|AUTHENTIC|[\W\d]*)$|CENTERING|CORNERS|EDGES|SURFACE|GUARANTY|UNIVERSAL ?GRADE|DNA ?CERT/;
 const RELEASE_PATTERN =
-  /^(?:((?:18|19|20)\d\d)(?:[-/]\d{2,4})? ?(.*)|([TEN]\d{2,3}\b.*))$/;
+  /^(?:((?:18[6-9]|19\d|20\d)\d)(?:[-/]\d{2,4})? ?(.*)|([TEN]\d{2,3}\b.*))$/;
 const NUMBER_PATTERN =
   /# ?([A-Z]{0,6}-?\d+[A-Z]?(?:\/\d+)?(?![A-Z])|\d+|[A-Z0-9-]+)|(?:- ?)?\b(\d{1,3}\/\d{2,3})$/;
 const MIN_NAME_LENGTH = 3;
+// What fits on a label.
+const MAX_ROW_LENGTH = 45;
+const MAX_ROW_COUNT = 5;
 
 function findGrade(lines: CardLine[]): number | null {
   const matches = [...lines]
@@ -123,7 +126,7 @@ function parseDescription(
 
 /** Parses the text above a card as the label of a PSA, BGS, CGC, SGC or TAG slab, or returns null when it is none. */
 export function parseSlabLabel(labelLines: CardLine[]): SlabLabel | null {
-  const lines = labelLines.map(line => ({
+  const lines = labelLines.filter(line => line.text.length <= MAX_ROW_LENGTH).map(line => ({
     ...line,
     text: line.text
       .toUpperCase()
@@ -161,7 +164,7 @@ export function parseSlabLabel(labelLines: CardLine[]): SlabLabel | null {
           CERTIFICATE_PATTERN,
         ].some(pattern => pattern.test(line.text)),
     )
-    .sort((first, second) => first.centerY - second.centerY);
+    .sort((first, second) => first.centerY - second.centerY).slice(0, MAX_ROW_COUNT);
   const numberMatches = lines.map(line => NUMBER_PATTERN.exec(line.text));
   return {
     slab: {company, grade, certificateNumber},

@@ -46,7 +46,7 @@ const MAX_CONFIDENCE = 0.98;
 const MIN_ATHLETE_SIMILARITY = 0.8;
 const SEPARATOR_PATTERN = /[·•|/:;()®™★]|,(?! ?[JS]R\b)| [-—]+ ?|[-—]+ /i;
 const NAME_WORD_PATTERN =
-  /^(?:\p{Lu}[A-Za-zÀ-ū.'’-]*|da|de|del|di|dos|la|van|von|der)$/u;
+  /^(?:\p{Lu}[A-Za-zÀ-ū.'’-]{0,30}|da|de|del|di|dos|la|van|von|der)$/u;
 // A line of biographical data names places and schools, not the player.
 const BIOGRAPHY_PATTERN =
   /^(BORN|HOME|COLLEGE|DRAFTED|ACQ|SIGNED|RESIDE|BIRTH|SCHOOL|PHOTO)/i;
