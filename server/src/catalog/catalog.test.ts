@@ -15,13 +15,21 @@ await importFiles(server.pool, {
     'mtg,Heron,2020,Saltmarsh,ZQX,Gullwing,007,200',
     'yugioh,Gate Sentinel,2019,Salt Gate,ZQXW,Konami,ZQXW-EN012,',
     'yugioh,Gate Sentinel,2019,Salt Gate,ZQXW,Konami,ZQXW-FR012,',
-    ...Array.from({length: 30}, (_value, index) => `mtg,Marshland,2020,Saltmarsh,ZQX,Gullwing,${100 + index},200`),
+    ...Array.from(
+      {length: 30},
+      (_value, index) =>
+        `mtg,Marshland,2020,Saltmarsh,ZQX,Gullwing,${100 + index},200`,
+    ),
   ),
-  'players.csv': 'category,subjectName,firstYear,lastYear\nhockey,Timo Saarela,1990,1999',
+  'players.csv':
+    'category,subjectName,firstYear,lastYear\nhockey,Timo Saarela,1990,1999',
 });
 
 async function searchCards(query: string, parameters = {}) {
-  const {status, body} = await user.sendRequest('GET', `/catalog/search?${new URLSearchParams({query, ...parameters})}`);
+  const {status, body} = await user.sendRequest(
+    'GET',
+    `/catalog/search?${new URLSearchParams({query, ...parameters})}`,
+  );
   expect(status).toBe(200);
   return body.results;
 }
@@ -31,7 +39,14 @@ async function searchNumbers(query: string, parameters = {}) {
 }
 
 test('requires a session', async () => {
-  expect((await new TestClient(server.url).sendRequest('GET', '/catalog/search?query=heron')).status).toBe(401);
+  expect(
+    (
+      await new TestClient(server.url).sendRequest(
+        'GET',
+        '/catalog/search?query=heron',
+      )
+    ).status,
+  ).toBe(401);
 });
 
 test('lists an exact name first, then base cards from the newest, then inserts', async () => {
@@ -40,7 +55,14 @@ test('lists an exact name first, then base cards from the newest, then inserts',
 
 test('filters by category and refuses an unknown one', async () => {
   expect(await searchNumbers('heron', {category: 'mtg'})).toEqual(['007']);
-  expect((await user.sendRequest('GET', '/catalog/search?query=heron&category=curling')).status).toBe(400);
+  expect(
+    (
+      await user.sendRequest(
+        'GET',
+        '/catalog/search?query=heron&category=curling',
+      )
+    ).status,
+  ).toBe(400);
 });
 
 test.each([
@@ -59,7 +81,14 @@ test.each([
 });
 
 test('returns a player without cards as a name and a sport', async () => {
-  expect(await searchCards('saarela')).toMatchObject([{category: 'hockey', subjectName: 'Timo Saarela', setName: null, year: null}]);
+  expect(await searchCards('saarela')).toMatchObject([
+    {
+      category: 'hockey',
+      subjectName: 'Timo Saarela',
+      setName: null,
+      year: null,
+    },
+  ]);
 });
 
 test('returns at most 20 results', async () => {
@@ -67,7 +96,22 @@ test('returns at most 20 results', async () => {
 });
 
 test('treats any query as text', async () => {
-  const partArbitrary = fc.oneof(fc.constantFrom("'", '\\', ':*', '&', '!', '(', '%', 'heron', ' ', '0', 'Jr.'), fc.string({unit: 'grapheme', maxLength: 3}));
+  const partArbitrary = fc.oneof(
+    fc.constantFrom(
+      "'",
+      '\\',
+      ':*',
+      '&',
+      '!',
+      '(',
+      '%',
+      'heron',
+      ' ',
+      '0',
+      'Jr.',
+    ),
+    fc.string({unit: 'grapheme', maxLength: 3}),
+  );
   await fc.assert(
     fc.asyncProperty(fc.array(partArbitrary), async parts => {
       expect(await searchCards(parts.join(''))).toBeInstanceOf(Array);

@@ -10,7 +10,10 @@ export function createWordQueries(query: string): string[] {
   const words = splitSearchWords(query);
   const lastWord = words.pop() ?? '';
   // One character is a prefix of too many words to narrow anything, and "4" means card 4 rather than card 47.
-  const prefixTerms = lastWord.length > 1 || words.length === 0 ? [`${lastWord}:*`] : [];
-  const alternatives = /^\d+$/.test(lastWord) ? [[lastWord], prefixTerms] : [prefixTerms];
+  const prefixTerms =
+    lastWord.length > 1 || words.length === 0 ? [`${lastWord}:*`] : [];
+  const alternatives = /^\d+$/.test(lastWord)
+    ? [[lastWord], prefixTerms]
+    : [prefixTerms];
   return alternatives.map(terms => [...words, ...terms].join(' & '));
 }

@@ -29,9 +29,7 @@ async function runCommand(): Promise<void> {
       paths,
       console.error,
     );
-    console.log(
-      `Files read: ${fileCount}. Rows added: ${addedCount}.`,
-    );
+    console.log(`Files read: ${fileCount}. Rows added: ${addedCount}.`);
   } finally {
     await pool.end();
   }

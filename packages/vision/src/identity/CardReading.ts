@@ -22,6 +22,8 @@ export interface CardFields extends Pick<
   passcodes: string[];
   serialNumber: string | null;
   isRookie: boolean;
+  /** Whether the card prints the nickname of a North American league's team. */
+  hasTeamName: boolean;
 }
 
 export const EMPTY_FIELDS: CardFields = {
@@ -37,6 +39,7 @@ export const EMPTY_FIELDS: CardFields = {
   passcodes: [],
   serialNumber: null,
   isRookie: false,
+  hasTeamName: false,
 };
 
 /** What the card itself says, with the evidence that a catalog lookup weighs. */

@@ -16,6 +16,7 @@ export interface CardLine extends RecognizedText {
 /** Marks that tell Magic printings with the same text apart. */
 export interface MagicFrame {
   borderColor: 'black' | 'white' | null;
+  cornerRadiusMm: number;
   hasListSymbol: boolean;
 }
 

@@ -84,6 +84,7 @@ export function findBestCategory(scores: Record<Category, number>): Category {
 export function classifyCard(lines: CardLine[]): Classification {
   const rawText = joinLines(lines);
   const text = createPhrase(rawText);
+  const lineKeys = lines.map(line => createPhrase(line.text).key);
   const scores = Object.fromEntries(
     categorySchema.options.map(category => [category, 0]),
   ) as Record<Category, number>;
@@ -101,12 +102,12 @@ export function classifyCard(lines: CardLine[]): Classification {
       scores[category] += NICKNAME_SCORE + STRONG_SCORE;
     } else if (!isGeneric && containsWords(text, nickname)) {
       scores[category] += NICKNAME_SCORE;
+    } else if (lineKeys.includes(nickname.key)) {
+      scores[category] += WEAK_SCORE;
     }
   }
   scores.soccer += NICKNAME_SCORE * countPhrases(text, CLUB_PHRASES);
-  scores.soccer += lines.some(line =>
-    NATIONAL_TEAM_KEYS.has(createPhrase(line.text).key),
-  )
+  scores.soccer += lineKeys.some(key => NATIONAL_TEAM_KEYS.has(key))
     ? WEAK_SCORE
     : 0;
 

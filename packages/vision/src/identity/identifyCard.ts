@@ -86,7 +86,9 @@ function createIdentities(
   category: Category,
 ): {identity: CardIdentity; candidates: CardIdentity[]} {
   const sets = fields.setName === null ? fields.likelySets : [];
-  const isYearLikely = sets.filter(set => set.year === sets[0].year).length >= MIN_YEAR_SHARE * sets.length;
+  const isYearLikely =
+    sets.filter(set => set.year === sets[0].year).length >=
+    MIN_YEAR_SHARE * sets.length;
   const identity = {
     category,
     subjectName: fields.names.at(0)?.text ?? MESSAGES.unknownCard,

@@ -39,7 +39,10 @@ export function sampleTextBox(
 }
 
 /** Converts `image` to PP-OCR's input: planar BGR, scaled to the range from -`amplitude` to `amplitude`. */
-export function createInputTensor({data, width, height}: RasterImage, amplitude = 1): FloatTensor {
+export function createInputTensor(
+  {data, width, height}: RasterImage,
+  amplitude = 1,
+): FloatTensor {
   const pixelCount = width * height;
   const scale = amplitude / 127.5;
   const values = new Float32Array(pixelCount * CHANNEL_COUNT);

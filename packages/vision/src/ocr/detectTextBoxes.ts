@@ -5,10 +5,15 @@ import {buildDetectionModel} from './ocrModels';
 import type {TextBox} from './TextBox';
 import {createInputTensor, sampleTextBox, type TextPlane} from './TextPlane';
 
+export interface DetectionOptions {
+  /** The detector needs about 10 pixels per capital. Time grows with the square of this. */
+  pixelsPerUnit: number;
+  /** A gain of 2 finds fainter print, but breaks up more lines. */
+  contrastGain?: number;
+}
+
 // The detector halves its input five times.
 const INPUT_SIZE_STEP = 32;
-// The detector was trained with ImageNet's channel deviation of about 0.226.
-const INPUT_AMPLITUDE = 0.5 / 0.226;
 
 function roundInputSize(pixelCount: number): number {
   return (
@@ -16,17 +21,20 @@ function roundInputSize(pixelCount: number): number {
   );
 }
 
-/** Finds the text lines in `region`, sampled at about `pixelsPerUnit`, and returns them in plane coordinates. */
+/** Finds the text lines in `region` and returns them in plane coordinates. */
 export async function detectTextBoxes(
   plane: TextPlane,
   region: TextBox,
-  pixelsPerUnit: number,
+  {pixelsPerUnit, contrastGain = 1}: DetectionOptions,
 ): Promise<TextBox[]> {
   const width = roundInputSize(region.length * pixelsPerUnit);
   const height = roundInputSize(region.thickness * pixelsPerUnit);
   const [{data}] = await runModel(
     buildDetectionModel,
-    createInputTensor(sampleTextBox(plane, region, {width, height}), INPUT_AMPLITUDE),
+    createInputTensor(
+      sampleTextBox(plane, region, {width, height}),
+      contrastGain,
+    ),
   );
   const scaleX = region.length / width;
   const scaleY = region.thickness / height;

@@ -1,3 +1,4 @@
+import {clamp} from '../math';
 import type {TextBox} from './TextBox';
 
 /** Per-pixel probability of lying in the shrunken core of a text line. */
@@ -18,6 +19,11 @@ const MIN_BOX_SCORE = 0.45;
 const MIN_PIXEL_COUNT = 8;
 // DBNet (Liao et al., 2020) predicts a core that must grow by area × ratio / perimeter on each side.
 const UNCLIP_RATIO = 1.7;
+// From detections of the same lines at 5 to 12 pixels per millimetre.
+const THICKNESS_BIAS_PIXELS = 10;
+const BOX_PER_TEXT_HEIGHT = 1.6;
+const MIN_THICKNESS_SHARE = 0.82;
+const MIN_THICKNESS_PIXELS = 15;
 // The principal axis of a nearly square component is noise.
 const MIN_ORIENTED_ELONGATION = 2.5;
 // A lone digit is taller than wide, but is not a vertical line.
@@ -80,6 +86,16 @@ function measureAxisAngle(indexes: number[], width: number): number {
   return angle <= -Math.PI / 4 ? angle + Math.PI : angle;
 }
 
+/** The detector draws the cores of small lines too thick, and those of faint ones too thin. */
+function correctThickness(thickness: number): number {
+  const tightThickness = clamp(
+    BOX_PER_TEXT_HEIGHT * (thickness - THICKNESS_BIAS_PIXELS),
+    MIN_THICKNESS_SHARE * thickness,
+    thickness,
+  );
+  return Math.max(tightThickness, MIN_THICKNESS_PIXELS);
+}
+
 function fitTextBox(
   map: ProbabilityMap,
   indexes: number[],
@@ -111,7 +127,7 @@ function fitTextBox(
     centerX: centerAlong * cosine - centerAcross * sine,
     centerY: centerAlong * sine + centerAcross * cosine,
     length: coreLength + growth,
-    thickness: coreThickness + growth,
+    thickness: correctThickness(coreThickness + growth),
     angleRadians,
     score: probabilitySum / indexes.length,
   };

@@ -4,3 +4,4 @@ export * from './recognizeText';
 export * from './TextBox';
 export {sampleTextBox, type TextPlane} from './TextPlane';
 export {loadOcrModels} from './ocrModels';
+export * from './findTextRows';

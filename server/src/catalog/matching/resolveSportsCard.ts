@@ -40,6 +40,12 @@ const MAX_CONFIDENCE = 0.99;
 const MAX_CORRECTED_CONFIDENCE = 0.79;
 // In baseball and hockey a rookie card often follows the debut by a year or more.
 const DEBUT_YEAR_ROOKIE_SPORTS: Category[] = ['basketball', 'football'];
+const EXCLUSIVE_LICENCES: Partial<
+  Record<Category, {manufacturer: string; firstYear: number}>
+> = {
+  baseball: {manufacturer: 'Topps', firstYear: 2011},
+  hockey: {manufacturer: 'Upper Deck', firstYear: 2014},
+};
 const IGNORED_SET_WORDS = new Set([
   'TOPPS',
   'PANINI',
@@ -219,6 +225,19 @@ async function resolvePrinting(
   };
 }
 
+/** Only a league's licensee may print its team names, so a player who came up under an exclusive licence tells the maker. */
+function findExclusiveLicensee(
+  {category, debutYear}: CatalogName,
+  {fields}: CardReading,
+): string | null {
+  const licence = EXCLUSIVE_LICENCES[category];
+  return licence !== undefined &&
+    (debutYear ?? 0) >= licence.firstYear &&
+    fields.hasTeamName
+    ? licence.manufacturer
+    : null;
+}
+
 /** Checks a sports card's name against the player lists, which also tell its sport, then looks for the card itself. */
 export async function resolveSportsCard(
   database: Queryable,
@@ -242,6 +261,8 @@ export async function resolveSportsCard(
     category: player.category,
     subjectName,
     year: identification.year ?? rookieYear,
+    manufacturer:
+      identification.manufacturer ?? findExclusiveLicensee(player, reading),
     confidence: Math.min(
       odds / (1 + odds),
       isReadExactly ? MAX_CONFIDENCE : MAX_CORRECTED_CONFIDENCE,

@@ -19,10 +19,10 @@ export const CATEGORY_WORDING: CategoryWording[] = [
   {
     category: 'mtg',
     strong: `Wizards of the Coast, The Gathering, Deckmaster, Sorcery, Enchantment, Planeswalker, Mana pool, Legendary Creature, Artifact Creature
-      Enchant Creature, Target creature, Basic Land, Mana cost, Mana value, Mono Artifact, Target player, Your library
+      Enchant Creature, Target creature, Basic Land, Mana cost, Mana value, Mono Artifact, Target player, Target spell, MTG, Your library
       Until end of turn, Equipped creature, Ephemere, Hexerei, Spontanzauber, Stregoneria, Istantaneo, Encantamiento`,
     weak: `Of the Coast, Creature, Instant, Artifact, Interrupt, Mana, Flying, Trample, Upkeep, Untap, Tapped
-      Battlefield, Vigilance, Lifelink, Deathtouch, First strike, Haste, Exile, Sacrifice, Target spell, Toughness, Blocked
+      Battlefield, Vigilance, Lifelink, Deathtouch, First strike, Haste, Exile, Sacrifice, Toughness, Blocked
       Illus, Kreatur, Criatura, Rituel`,
   },
   {

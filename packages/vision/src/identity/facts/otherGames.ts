@@ -84,7 +84,7 @@ export const OTHER_GAMES: OtherGame[] = [
     wording: `Riftbound, Riot Games, RGI, Champion Unit, Signature Spell, When you play me, Showdowns, Bilgewater, Demacia
       Freljord, Noxus, Piltover, Shurima, Bandle City, Shadow Isles, Ionia, Zaun`,
     signaturePattern: /^[A-Z]{3} ?[·•-] ?\d{3}[a*]?\/\d{3}/m,
-    nameRange: [0.54, 0.68],
+    nameRange: [0.54, 0.75],
     hasSubtitle: true,
     numberPattern: /(?:(?<setCode>[A-Z]{3})\W*)?(?<cardNumber>\d{3}A?\/\d{3})/,
     sets: parseSets(

@@ -66,7 +66,7 @@ export const FRANCHISES = [
   ),
 ];
 
-/** Nicknames that are common words on other cards, and so count only after their location. */
+/** Nicknames that are common words on other cards, and so count fully only after their location. */
 export const GENERIC_NICKNAMES = new Set(
   parseList(`Magic, Heat, Thunder, Wizards, Stars, Wild, Lightning, Fever, Aces, Liberty, Sparks, Mercury, Storm, Sky
     Wings, Dream, Sun, Pilots, Mammoth, Lynx`),

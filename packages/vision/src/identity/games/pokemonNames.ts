@@ -84,7 +84,9 @@ export function findPokemonNames(lines: CardLine[]): NameCandidate[] {
     lines.filter(line => line.centerY < HEADER_BOTTOM),
   );
   const isTrainerOrEnergy =
-    /TRAINER|SUPPORTER|ENERGY|DRESSEUR|^Item|^Stadium/im.test(headerText);
+    /TRAINER|SUPPORTER|ENERGY|DRESSEUR|^Item|^Stadium/im.test(
+      joinLines(lines.filter(line => line.centerY < POKEMON_NAME_RANGE[1])),
+    );
   const titles = findTitleLines(
     lines
       .filter(line => !RULES_LINE_PATTERN.test(line.text))

@@ -36,7 +36,9 @@ const MAX_COLLECTOR_LINE_CENTER_X = 0.4;
 const MIN_COLLECTOR_LINE_CENTER_Y = 0.91;
 const MIN_CLASSIC_NAME_SIMILARITY = 0.82;
 const CLASSIC_NAME_CONFIDENCE = 0.75;
-const ILLUSTRATOR_PATTERN = /^\W*[A-Z1]?[Il1]{1,3}us\b/im;
+// Only Alpha was cut with a larger die. It measures about 4.5 mm, and other sets 2 to 3.9 mm.
+const MIN_ALPHA_CORNER_RADIUS_MM = 4.2;
+const ILLUSTRATOR_PATTERN = /^\W*[A-Z1]?[Il1]{1,3}u?s[.,]/im;
 
 function findPlainNumbers(collectorLines: CardLine[]): string[] {
   return collectorLines.flatMap(line => {
@@ -54,11 +56,17 @@ function findEarlySets(front: SideReading, year: number | null): CardSet[] {
   ) {
     return [];
   }
-  return EARLY_MAGIC_SETS.filter(
-    set =>
-      set.printedYear === year &&
-      (borderColor ?? set.borderColor) === set.borderColor,
-  );
+  const hasAlphaCorners =
+    (front.magicFrame?.cornerRadiusMm ?? 0) >= MIN_ALPHA_CORNER_RADIUS_MM;
+  const rankSet = ({code}: CardSet): number =>
+    Number(hasAlphaCorners && code !== 'LEA');
+  return [...EARLY_MAGIC_SETS]
+    .sort((first, second) => rankSet(first) - rankSet(second))
+    .filter(
+      set =>
+        set.printedYear === year &&
+        (borderColor ?? set.borderColor) === set.borderColor,
+    );
 }
 
 function correctClassicName({

@@ -151,7 +151,7 @@ export function readPokemonFields(front: SideReading): CardFields {
 
   const setCodes = isJapanese
     ? findCodes(codeLines, JAPANESE_CODE_PATTERN).map(code =>
-        code.replace(/^[S5][VY]/, 'SV'),
+        code.replace(/^[S5][VY]/, 'SV').replace(/(?<=[2-9])0$/, 'D'),
       )
     : findCodes(codeLines, WESTERN_CODE_PATTERN);
   const promo = readPromoNumber(footerText);

@@ -2,7 +2,9 @@ import {computeCardToPhotoHomography} from '../../geometry';
 import type {CardOutline, ImageSize, RasterImage} from '../../image';
 import {
   countInputPixels,
+  type DetectionOptions,
   detectTextBoxes,
+  findTextRows,
   isCoveredBy,
   isVerticalBox,
   type RecognitionOptions,
@@ -27,11 +29,15 @@ export interface Zone {
 export const WHOLE_CARD: Zone = {left: 0, top: 0, right: 1, bottom: 1};
 
 // The coarse scale finds names and rules text; the fine scale finds print down to about 1.3 mm and takes three times as long.
-const PIXELS_PER_MM = {coarse: 5, fine: 8.6};
-const FAST_RECOGNITION: RecognitionOptions = {inputHeight: 32, stretch: 1.45};
+export const DETECTION_SCALES = {
+  coarse: {pixelsPerUnit: 5},
+  fine: {pixelsPerUnit: 8.6, contrastGain: 2.2},
+};
+const ROW_PIXELS_PER_MM = 12;
+const FAST_RECOGNITION: RecognitionOptions = {inputHeight: 32, stretch: 1.35};
 const CAREFUL_RECOGNITION: RecognitionOptions = {
   inputHeight: 48,
-  stretch: 1.35,
+  stretch: 1.25,
 };
 /** Lines at or above this confidence are almost always read correctly. */
 export const RELIABLE_CONFIDENCE = 0.94;
@@ -84,15 +90,15 @@ export class SideReader {
     return sampleTextBox(this.plane, this.createBox(zone), size);
   }
 
-  detectBoxes(zone: Zone, pixelsPerMm: number): Promise<TextBox[]> {
-    return detectTextBoxes(this.plane, this.createBox(zone), pixelsPerMm);
+  detectBoxes(zone: Zone, options: DetectionOptions): Promise<TextBox[]> {
+    return detectTextBoxes(this.plane, this.createBox(zone), options);
   }
 
   /** Detects the text of the whole card, once for each scale. */
   async detectCardBoxes(scale: 'coarse' | 'fine'): Promise<TextBox[]> {
     this.cardBoxes[scale] ??= await this.detectBoxes(
       WHOLE_CARD,
-      PIXELS_PER_MM[scale],
+      DETECTION_SCALES[scale],
     );
     return [...this.cardBoxes[scale]];
   }
@@ -141,6 +147,17 @@ export class SideReader {
       relevancePattern.test(reading.text)
       ? this.readBox(box, CAREFUL_RECOGNITION)
       : reading;
+  }
+
+  /** Reads the strongest rows of text in `zone`, for print that the detector has missed. */
+  async readRows(zone: Zone, rowCount: number): Promise<void> {
+    for (const box of findTextRows(
+      this.plane,
+      this.createBox(zone),
+      ROW_PIXELS_PER_MM,
+    ).slice(0, rowCount)) {
+      await this.readBox(box);
+    }
   }
 
   /** A vertical line runs either way; its first word or two tell which. */

@@ -1,25 +1,30 @@
 import {computeLuma} from '../../image';
-import {computeMean, computeMedian, computeStandardDeviation} from '../../math';
+import {
+  computeMean,
+  computeMedian,
+  computeStandardDeviation,
+  findMaximumIndex,
+} from '../../math';
 import type {MagicFrame} from '../SideReading';
 import type {SideReader, Zone} from './SideReader';
 
-// The planeswalker symbol on its black surround, at 3 pixels per millimetre; digits are brightness.
+// The planeswalker symbol on its black surround, at 3.75 pixels per millimetre; digits are brightness.
 const SYMBOL_ROWS = [
-  '00000000000',
-  '00000200000',
-  '00011511000',
-  '00124642100',
-  '00346764300',
-  '00567876500',
-  '00689998600',
-  '00699999600',
-  '00389998300',
-  '00037973000',
-  '00002820000',
-  '00001710000',
-  '00000500000',
-  '00000200000',
-  '00000000000',
+  '0000000000',
+  '0000020000',
+  '0001151100',
+  '0012464210',
+  '0034676430',
+  '0056787650',
+  '0068999860',
+  '0069999960',
+  '0038999830',
+  '0003797300',
+  '0000282000',
+  '0000171000',
+  '0000050000',
+  '0000020000',
+  '0000000000',
 ];
 const SYMBOL_WIDTH = SYMBOL_ROWS[0].length;
 const SYMBOL_VALUES = [...SYMBOL_ROWS.join('')].map(Number);
@@ -32,11 +37,15 @@ const SEARCH_ZONE: Zone = {
   right: 0.111,
   bottom: 1.01,
 };
-const SEARCH_SIZE = {width: 48, height: 66};
+const SEARCH_SIZE = {width: 60, height: 83};
 const SEARCH_SCALE = 2;
-const MIN_SYMBOL_CORRELATION = 0.74;
+// Photos with the symbol gave at least 0.85, and those without it at most 0.66.
+const MIN_SYMBOL_CORRELATION = 0.77;
 // Luma levels; flat black correlates with anything through its noise.
 const MIN_SYMBOL_DEVIATION = 5;
+
+const CORNER_PATCH_MM = 2;
+const CORNER_PATCH_PIXELS = 32;
 
 const BORDER_ZONES: Zone[] = [
   {left: 0.012, top: 0.62, right: 0.036, bottom: 0.86},
@@ -97,8 +106,49 @@ function findBorderColor(reader: SideReader): MagicFrame['borderColor'] {
   return ratio >= MIN_WHITE_BORDER_RATIO ? 'white' : null;
 }
 
+/** Returns the median over the corners of the radius whose arc crosses the diagonal at its strongest edge. */
+function measureCornerRadiusMm(reader: SideReader): number {
+  const width = CORNER_PATCH_MM / reader.outline.widthMm;
+  const height = CORNER_PATCH_MM / reader.outline.heightMm;
+  const radiiMm = [
+    [0, 0],
+    [1, 0],
+    [0, 1],
+    [1, 1],
+  ].map(([x, y]) => {
+    // A zone with a negative extent is sampled mirrored, which puts every corner at the top left.
+    const zone = {
+      left: x,
+      top: y,
+      right: Math.abs(x - width),
+      bottom: Math.abs(y - height),
+    };
+    const luma = computeLuma(
+      reader.sampleZone(zone, {
+        width: CORNER_PATCH_PIXELS,
+        height: CORNER_PATCH_PIXELS,
+      }),
+    );
+    const diagonal = luma.filter(
+      (_value, index) => index % (CORNER_PATCH_PIXELS + 1) === 0,
+    );
+    const edgeIndex = findMaximumIndex(
+      diagonal
+        .subarray(2)
+        .map((value, index) => Math.abs(value - diagonal[index])),
+    );
+    return (
+      ((edgeIndex + 1.5) * CORNER_PATCH_MM) /
+      CORNER_PATCH_PIXELS /
+      (1 - Math.SQRT1_2)
+    );
+  });
+  return computeMedian(radiiMm);
+}
+
 export function inspectMagicFrame(reader: SideReader): MagicFrame {
   return {
+    cornerRadiusMm: measureCornerRadiusMm(reader),
     borderColor: findBorderColor(reader),
     hasListSymbol: measureSymbolCorrelation(reader) >= MIN_SYMBOL_CORRELATION,
   };

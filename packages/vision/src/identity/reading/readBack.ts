@@ -1,14 +1,22 @@
-import {isVerticalBox, type RecognitionOptions, type TextBox, truncateTextBox} from '../../ocr';
+import {
+  isVerticalBox,
+  type RecognitionOptions,
+  sliceTextBox,
+  type TextBox,
+  truncateTextBox,
+} from '../../ocr';
 import {classifyCard, STRONG_SCORE} from '../classifyCard';
 import {findCardNumbers} from '../sports/findCardNumbers';
+import {hasPlayerName} from '../sports/findPlayerNames';
 import {isLegalLine} from '../sports/findProduct';
 import {findLatestYear} from '../text/printedFields';
 import type {SideReader} from './SideReader';
 
 // A game's common back has a logo or two; a sports back has a biography or statistics.
 const MAX_GAME_BACK_BOX_COUNT = 5;
-const HEADER_STRIP = {heightMm: 18, pixelsPerMm: 9};
-const FOOTER_STRIP = {heightMm: 15, pixelsPerMm: 13};
+const HEADER_STRIP = {heightMm: 17, pixelsPerUnit: 9};
+const HEADING_ZONE = {left: 0.06, top: 0.02, right: 0.94, bottom: 0.14};
+const FOOTER_STRIP = {heightMm: 15, pixelsPerUnit: 13};
 
 // Elongations are lengths in line thicknesses.
 const MAX_NUMBER_ELONGATION = 4.5;
@@ -20,14 +28,20 @@ const MAX_FINE_PRINT_THICKNESS_MM = 2.9;
 const MAX_FINE_PRINT_EDGE_DISTANCE_MM = 22;
 const FINE_PRINT_BOX_COUNT = 5;
 const SAMPLE_ELONGATION = 12;
-const CONDENSED_RECOGNITION: RecognitionOptions = {inputHeight: 32, stretch: 1.7};
+const CONDENSED_RECOGNITION: RecognitionOptions = {
+  inputHeight: 32,
+  stretch: 1.7,
+};
 
 // Recognizer input pixels; 100,000 take about as long as decoding two 12 MP photos.
 const FINE_PRINT_PIXEL_LIMIT = 250_000;
 const PROSE_PIXEL_LIMIT = 130_000;
 const UNCLASSIFIED_PROSE_PIXEL_LIMIT = 280_000;
 
-function sortBy(boxes: TextBox[], getRank: (box: TextBox) => number): TextBox[] {
+function sortBy(
+  boxes: TextBox[],
+  getRank: (box: TextBox) => number,
+): TextBox[] {
   return [...boxes].sort((first, second) => getRank(first) - getRank(second));
 }
 
@@ -40,35 +54,66 @@ function hasYear(reader: SideReader): boolean {
 }
 
 function isTableCell(box: TextBox, shortBoxes: TextBox[]): boolean {
-  const rowBoxes = shortBoxes.filter(other => Math.abs(other.centerY - box.centerY) < box.thickness / 3 && other.thickness > 0.75 * box.thickness);
+  const rowBoxes = shortBoxes.filter(
+    other =>
+      Math.abs(other.centerY - box.centerY) < box.thickness / 3 &&
+      other.thickness > 0.75 * box.thickness,
+  );
   return rowBoxes.length >= MIN_TABLE_ROW_BOX_COUNT;
 }
 
 /** Reads the short lines outside tables, large ones near the top or bottom edge first. */
-async function readNumbers(reader: SideReader, boxes: TextBox[]): Promise<void> {
+async function readNumbers(
+  reader: SideReader,
+  boxes: TextBox[],
+): Promise<void> {
   const shortBoxes = boxes.filter(isShort);
   const rankedBoxes = sortBy(
     shortBoxes.filter(box => !isTableCell(box, shortBoxes)),
-    box => Math.min(box.centerY, 1.5 * (reader.outline.heightMm - box.centerY)) - 2 * box.thickness,
+    box =>
+      Math.min(box.centerY, 1.5 * (reader.outline.heightMm - box.centerY)) -
+      2 * box.thickness,
   );
   for (const box of rankedBoxes.slice(0, NUMBER_BOX_COUNT)) {
     // The detector tends to cut off a leading 1.
-    await reader.readBoxCarefully({...box, length: box.length + 0.3 * box.thickness}, /^\D{0,4}\d{1,3}$/);
+    await reader.readBoxCarefully(
+      {...box, length: box.length + 0.3 * box.thickness},
+      /^\D{0,4}\d{1,3}$/,
+    );
   }
 }
 
 /** Samples the start of each long line, then reads in full those in which the maker writes about itself. */
-async function readFinePrint(reader: SideReader, boxes: TextBox[]): Promise<void> {
+async function readFinePrint(
+  reader: SideReader,
+  boxes: TextBox[],
+): Promise<void> {
   const {widthMm, heightMm} = reader.outline;
-  const measureEdgeDistance = (box: TextBox): number => (isVerticalBox(box) ? Math.min(box.centerX, widthMm - box.centerX) : heightMm - box.centerY);
+  const measureEdgeDistance = (box: TextBox): number =>
+    isVerticalBox(box)
+      ? Math.min(box.centerX, widthMm - box.centerX)
+      : heightMm - box.centerY;
   const finePrintBoxes = sortBy(
-    boxes.filter(box => !isShort(box) && box.thickness < MAX_FINE_PRINT_THICKNESS_MM && measureEdgeDistance(box) < MAX_FINE_PRINT_EDGE_DISTANCE_MM),
+    boxes.filter(
+      box =>
+        !isShort(box) &&
+        box.thickness < MAX_FINE_PRINT_THICKNESS_MM &&
+        measureEdgeDistance(box) < MAX_FINE_PRINT_EDGE_DISTANCE_MM,
+    ),
     measureEdgeDistance,
   );
   const makerBoxes: TextBox[] = [];
   for (const box of finePrintBoxes.slice(0, FINE_PRINT_BOX_COUNT)) {
-    const isSampled = box.length > 2 * SAMPLE_ELONGATION * box.thickness && !isVerticalBox(box);
-    const isMakerLine = !isSampled || isLegalLine(await reader.readBox(truncateTextBox(box, SAMPLE_ELONGATION), CONDENSED_RECOGNITION));
+    const isSampled =
+      box.length > 2 * SAMPLE_ELONGATION * box.thickness && !isVerticalBox(box);
+    const isMakerLine =
+      !isSampled ||
+      isLegalLine(
+        await reader.readBox(
+          truncateTextBox(box, SAMPLE_ELONGATION),
+          CONDENSED_RECOGNITION,
+        ),
+      );
     if (isMakerLine) {
       makerBoxes.unshift(box);
     }
@@ -77,10 +122,21 @@ async function readFinePrint(reader: SideReader, boxes: TextBox[]): Promise<void
     if (reader.spentPixelCount > FINE_PRINT_PIXEL_LIMIT) {
       return;
     }
-    const line = await reader.readBox(box, CONDENSED_RECOGNITION);
+    // The detector often starts a line after its copyright signs and year.
+    const extendedBox = isVerticalBox(box)
+      ? box
+      : sliceTextBox(box, -2 * box.thickness, box.length);
+    const line = await reader.readBox(extendedBox, CONDENSED_RECOGNITION);
     // The year follows the copyright sign, where the first reading often drops a digit.
-    if (isLegalLine(line) && /^.{0,10}\d\d/.test(line.text) && !hasYear(reader)) {
-      await reader.readBox(truncateTextBox(box, SAMPLE_ELONGATION), {...CONDENSED_RECOGNITION, inputHeight: 48});
+    if (
+      isLegalLine(line) &&
+      /^.{0,10}\d\d/.test(line.text) &&
+      !hasYear(reader)
+    ) {
+      await reader.readBox(truncateTextBox(extendedBox, SAMPLE_ELONGATION), {
+        ...CONDENSED_RECOGNITION,
+        inputHeight: 48,
+      });
     }
   }
 }
@@ -89,14 +145,22 @@ async function readFinePrint(reader: SideReader, boxes: TextBox[]): Promise<void
 async function readProse(reader: SideReader, boxes: TextBox[]): Promise<void> {
   for (const box of boxes) {
     const {category, scores} = classifyCard(reader.lines);
-    if (reader.spentPixelCount > (scores[category] >= STRONG_SCORE ? PROSE_PIXEL_LIMIT : UNCLASSIFIED_PROSE_PIXEL_LIMIT)) {
+    if (
+      reader.spentPixelCount >
+      (scores[category] >= STRONG_SCORE
+        ? PROSE_PIXEL_LIMIT
+        : UNCLASSIFIED_PROSE_PIXEL_LIMIT)
+    ) {
       return;
     }
     await reader.readBox(truncateTextBox(box, SAMPLE_ELONGATION));
   }
 }
 
-async function isGameBack(reader: SideReader, boxes: TextBox[]): Promise<boolean> {
+async function isGameBack(
+  reader: SideReader,
+  boxes: TextBox[],
+): Promise<boolean> {
   if (boxes.length > MAX_GAME_BACK_BOX_COUNT) {
     return false;
   }
@@ -109,33 +173,78 @@ async function isGameBack(reader: SideReader, boxes: TextBox[]): Promise<boolean
 
 /** Reads an upright back in order of value: card number, headings, legal lines, then prose. Statistics are skipped. */
 export async function readBack(reader: SideReader): Promise<void> {
-  const coarseBoxes = sortBy(await reader.detectCardBoxes('coarse'), box => box.centerY / 12 - box.thickness);
+  const coarseBoxes = sortBy(
+    await reader.detectCardBoxes('coarse'),
+    box => box.centerY / 12 - box.thickness,
+  );
   if (await isGameBack(reader, coarseBoxes)) {
     return;
   }
   const {heightMm} = reader.outline;
-  const headerZone = {left: 0, right: 1, top: 0, bottom: HEADER_STRIP.heightMm / heightMm};
-  const footerZone = {left: 0, right: 1, top: 1 - FOOTER_STRIP.heightMm / heightMm, bottom: 1};
-  const headerBoxes = await reader.detectBoxes(headerZone, HEADER_STRIP.pixelsPerMm);
-  const footerBoxes = await reader.detectBoxes(footerZone, FOOTER_STRIP.pixelsPerMm);
+  const headerZone = {
+    left: 0,
+    right: 1,
+    top: -0.02,
+    bottom: HEADER_STRIP.heightMm / heightMm,
+  };
+  // The strip's lower edge cuts the lines beyond this.
+  const headerLineZone = {...headerZone, bottom: 0.85 * headerZone.bottom};
+  const footerZone = {
+    left: 0,
+    right: 1,
+    top: 1 - FOOTER_STRIP.heightMm / heightMm,
+    bottom: 1,
+  };
+  const headerBoxes = await reader.detectBoxes(headerZone, HEADER_STRIP);
+  const footerBoxes = await reader.detectBoxes(footerZone, FOOTER_STRIP);
   const hasNumber = (): boolean => findCardNumbers(reader.lines).length > 0;
 
   await readNumbers(reader, headerBoxes);
-  const headingBoxes = [coarseBoxes, sortBy(headerBoxes.filter(box => !isShort(box)), box => -box.thickness).slice(0, 2)].flatMap(boxes =>
-    boxes.filter(box => box.length < MAX_HEADING_ELONGATION * box.thickness).slice(0, HEADING_BOX_COUNT),
+  const headingBoxes = [
+    coarseBoxes.filter(
+      box => !isShort(box) || !reader.isInZone(box, headerLineZone),
+    ),
+    sortBy(
+      headerBoxes.filter(box => !isShort(box)),
+      box => -box.thickness,
+    ).slice(0, 2),
+  ].flatMap(boxes =>
+    boxes
+      .filter(box => box.length < MAX_HEADING_ELONGATION * box.thickness)
+      .slice(0, HEADING_BOX_COUNT),
   );
   for (const box of headingBoxes) {
     await reader.readBox(box);
   }
-  if (!hasNumber()) {
-    await readNumbers(reader, footerBoxes);
+  if (!hasPlayerName(reader.lines)) {
+    await reader.readRows(HEADING_ZONE, 1);
   }
-  await readFinePrint(reader, footerBoxes.filter(box => !isVerticalBox(box)));
+  // With the number known, the only short lines of interest are the maker's and the league's logos.
+  await readNumbers(
+    reader,
+    footerBoxes.filter(
+      box => !hasNumber() || box.thickness > MAX_FINE_PRINT_THICKNESS_MM,
+    ),
+  );
+  await readFinePrint(
+    reader,
+    footerBoxes.filter(box => !isVerticalBox(box)),
+  );
   if (!hasNumber() || !hasYear(reader)) {
     // Some designs put the number mid-height or run the copyright along a side.
-    const middleBoxes = (await reader.detectCardBoxes('fine')).filter(box => !reader.isInZone(box, headerZone) && !reader.isInZone(box, footerZone));
-    await readNumbers(reader, hasNumber() ? [] : middleBoxes);
-    await readFinePrint(reader, hasYear(reader) ? [] : middleBoxes);
+    const fineBoxes = await reader.detectCardBoxes('fine');
+    await readNumbers(reader, hasNumber() ? [] : fineBoxes);
+    await readFinePrint(
+      reader,
+      hasYear(reader)
+        ? []
+        : fineBoxes.filter(
+            box => isVerticalBox(box) || !reader.lines.some(isLegalLine),
+          ),
+    );
   }
-  await readProse(reader, coarseBoxes.filter(box => !isShort(box) && !headingBoxes.includes(box)));
+  await readProse(
+    reader,
+    coarseBoxes.filter(box => !isShort(box) && !headingBoxes.includes(box)),
+  );
 }

@@ -12,9 +12,9 @@ import {SideReader, type Zone} from './SideReader';
 
 // Every grader's case is about 82 × 135 mm, with the label at one end and the card centred in the rest.
 const LABEL_HALF_WIDTH_MM = 42;
-const LABEL_FAR_EDGE_MM = 88;
+const LABEL_FAR_EDGE_MM = 102;
 const LABEL_CENTER_MM = 62;
-const PIXELS_PER_MM = 6.5;
+const LABEL_DETECTION = {pixelsPerUnit: 6.5};
 const MIN_LABEL_BOX_COUNT = 3;
 const MAX_LABEL_BOX_COUNT = 18;
 
@@ -49,7 +49,7 @@ export async function readSlabLabel(
   for (const {outline} of placements) {
     const reader = new SideReader(photo, outline);
     const boxes = (
-      await reader.detectBoxes(getLabelZone(outline), PIXELS_PER_MM)
+      await reader.detectBoxes(getLabelZone(outline), LABEL_DETECTION)
     ).filter(box => !isVerticalBox(box));
     if (boxes.length >= MIN_LABEL_BOX_COUNT) {
       boxes.sort((first, second) => second.thickness - first.thickness);

@@ -6,7 +6,11 @@ import {
   NUMBERED_MAGIC_SETS,
 } from '../facts/magicSets';
 import {type CardSet, parseTable} from '../facts/parseFacts';
-import {JAPANESE_POKEMON_SETS, POKEMON_SETS, WIZARDS_SETS} from '../facts/pokemonSets';
+import {
+  JAPANESE_POKEMON_SETS,
+  POKEMON_SETS,
+  WIZARDS_SETS,
+} from '../facts/pokemonSets';
 import {YUGIOH_SETS} from '../facts/yugiohSets';
 import {estimateExactProbability} from '../games/findTitles';
 import type {CardLine} from '../SideReading';
@@ -92,7 +96,8 @@ function readGameRelease(
     : /HOLO/.test(text) && 'Holo';
   return {
     ...(set && {setName: set.name, likelySets: [set]}),
-    ...(set && WIZARDS_SETS.includes(set) && {manufacturer: 'Wizards of the Coast'}),
+    ...(set &&
+      WIZARDS_SETS.includes(set) && {manufacturer: 'Wizards of the Coast'}),
     variant:
       [
         /[1I]?ST ?ED/.test(text) && '1st edition',

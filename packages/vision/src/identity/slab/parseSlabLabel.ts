@@ -126,12 +126,14 @@ function parseDescription(
 
 /** Parses the text above a card as the label of a PSA, BGS, CGC, SGC or TAG slab, or returns null when it is none. */
 export function parseSlabLabel(labelLines: CardLine[]): SlabLabel | null {
-  const lines = labelLines.filter(line => line.text.length <= MAX_ROW_LENGTH).map(line => ({
-    ...line,
-    text: line.text
-      .toUpperCase()
-      .replace(/(?<=[A-Z])0(?=[A-Z])|(?<=[A-Z]{3})0\b/g, 'O'),
-  }));
+  const lines = labelLines
+    .filter(line => line.text.length <= MAX_ROW_LENGTH)
+    .map(line => ({
+      ...line,
+      text: line.text
+        .toUpperCase()
+        .replace(/(?<=[A-Z])0(?=[A-Z])|(?<=[A-Z]{3})0\b/g, 'O'),
+    }));
   const text = joinLines(lines);
   const certificateNumber =
     lines
@@ -164,7 +166,8 @@ export function parseSlabLabel(labelLines: CardLine[]): SlabLabel | null {
           CERTIFICATE_PATTERN,
         ].some(pattern => pattern.test(line.text)),
     )
-    .sort((first, second) => first.centerY - second.centerY).slice(0, MAX_ROW_COUNT);
+    .sort((first, second) => first.centerY - second.centerY)
+    .slice(0, MAX_ROW_COUNT);
   const numberMatches = lines.map(line => NUMBER_PATTERN.exec(line.text));
   return {
     slab: {company, grade, certificateNumber},

@@ -48,4 +48,3 @@ export function findCardNumbers(backLines: CardLine[]): string[] {
       .map(({cardNumber}) => cardNumber),
   );
 }
-

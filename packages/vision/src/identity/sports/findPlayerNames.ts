@@ -29,11 +29,12 @@ const SCORES = {
   otherSideHasName: 2,
   otherSideHasSurname: 1,
   singleWord: -2.5,
-  extraWord: -0.7,
+  extraWord: -1.2,
   nonNameWord: -2.5,
   teamOrProductWord: -0.8,
   fragment: -1.5,
   restoredSpace: -1.2,
+  captionComma: 2.5,
   perLetter: 0.03,
   perHeightMm: 0.12,
   perConfidence: 14,
@@ -42,6 +43,8 @@ const REFERENCE_CONFIDENCE = 0.97;
 const MAX_SCORED_HEIGHT_MM = 6;
 const MIN_NAME_SCORE = -2;
 const MAX_NAME_WORD_COUNT = 4;
+const MIN_SPACED_LETTER_COUNT = 3;
+const MIN_FUZZY_KEY_LENGTH = 8;
 const MAX_CONFIDENCE = 0.98;
 const MIN_ATHLETE_SIMILARITY = 0.8;
 const SEPARATOR_PATTERN = /[·•|/:;()®™★]|,(?! ?[JS]R\b)| [-—]+ ?|[-—]+ /i;
@@ -87,7 +90,8 @@ export function findAthlete(
     ATHLETE_KEYS.find(({key}) => key === nameKey) ??
     ATHLETE_KEYS.find(
       ({key}) =>
-        key.length > 7 && computeSimilarity(key, nameKey) >= minSimilarity,
+        key.length >= MIN_FUZZY_KEY_LENGTH &&
+        computeSimilarity(key, nameKey) >= minSimilarity,
     )
   )?.athlete;
 }
@@ -120,14 +124,33 @@ function splitGivenName(word: string): string[] {
   return [word];
 }
 
+/** Repairs widely spaced lettering, which is read as "W A YN E". */
+function joinSpacedLetters(fragments: string[]): string[] {
+  const text = fragments.join('');
+  if (
+    fragments.filter(fragment => /^\p{Lu}$/u.test(fragment)).length >=
+    MIN_SPACED_LETTER_COUNT
+  ) {
+    const athlete = ATHLETE_KEYS.find(
+      ({key}) => key.length >= MIN_FUZZY_KEY_LENGTH && text.includes(key),
+    )?.athlete;
+    return athlete?.name.split(' ') ?? splitGivenName(text);
+  }
+  const [initial, remainder, ...otherWords] = fragments;
+  return initial.length === 1 && GIVEN_NAME_KEYS.has(initial + remainder)
+    ? [initial + remainder, ...otherWords]
+    : fragments;
+}
+
 /** Returns the runs of capitalized words that remain when teams, positions and captions are cut from either end. */
 function findWordRuns(text: string): string[][] {
   return text.split(SEPARATOR_PATTERN).flatMap(segment => {
-    const words = segment
+    const fragments = segment
       .replace(/["“”,]/g, ' ')
       .replace(/(?<=\p{Lu})0|0(?=\p{Lu}{2})/gu, 'O')
       .trim()
       .split(/\s+/);
+    const words = joinSpacedLetters(fragments);
     const runs: string[][] = [];
     for (
       let start = 0;
@@ -168,7 +191,9 @@ function scoreWords(words: string[]): number {
     keys.filter(key => NON_NAME_KEYS.has(key)).length * SCORES.nonNameWord +
     keys.filter(key => TEAM_AND_PRODUCT_WORDS.has(key)).length *
       SCORES.teamOrProductWord +
-    (surnameKey.length < 3 || !/[AEIOUY]/.test(surnameKey)
+    (words[0].length === 1 ||
+    surnameKey.length < 3 ||
+    !/[AEIOUY]/.test(surnameKey)
       ? SCORES.fragment
       : 0)
   );
@@ -210,6 +235,11 @@ function scoreName(
     (words.length > 1 && line.text.includes(words.join(''))
       ? SCORES.restoredSpace
       : 0) +
+    (words.length === 1 &&
+    line.centerY > 0.85 &&
+    line.text.startsWith(`${words[0]},`)
+      ? SCORES.captionComma
+      : 0) +
     SCORES.perLetter * key.length +
     SCORES.perHeightMm * Math.min(line.heightMm, MAX_SCORED_HEIGHT_MM) +
     SCORES.perConfidence * (line.confidence - REFERENCE_CONFIDENCE);
@@ -217,6 +247,13 @@ function scoreName(
     text: athlete ? applyPrintedSuffix(athlete.name, printedName) : printedName,
     score,
   };
+}
+
+/** A quick test of whether any of `lines` looks like a full name. */
+export function hasPlayerName(lines: CardLine[]): boolean {
+  return lines.some(line =>
+    findWordRuns(line.text).some(words => scoreWords(words) >= 0),
+  );
 }
 
 /** Returns the likeliest readings of the player's name on one or two sides. */

@@ -1,3 +1,4 @@
+import {parseList} from '../facts/parseFacts';
 import {
   type Brand,
   BRANDS,
@@ -29,12 +30,20 @@ interface ProductText {
 const MAX_LOGO_WORD_COUNT = 3;
 const MIN_LOGO_SIMILARITY = 0.75;
 const MIN_FUZZY_LOGO_LENGTH = 5;
+const LEGAL_PHRASES = parseList(`
+  Trademark, Registered, Company, The Topps, The Topps Company, Topps Chewing Gum, Rights Reserved, Printed in, Properties
+  Trading Cards, Upper Deck, Panini America, Donruss, Topps, Fleer, SkyBox, Prtd, Corp, Inc, LLC, Ltd, Copr
+`).map(createPhrase);
 const LEGAL_LINE_PATTERN =
-  /^[^a-z]{0,5}[@&] ?(?:19|20)\d\d|TRADEMARK|COMPANY|RIGHTS|PR(?:IN)?TE?D|CORP|\bINC\b|LLC|\bLTD|COPR|PROPERTIES|TRADING ?CARDS|CHEWING|^FROM (?:TOPPS|20)|TOPPS|PAN[I1]?N|UPPER ?DECK|DONRUSS|FLEER|SKYBOX|(?:19|20)\d\d ?(?:LEAF|SCORE|PINNACLE|PACIFIC|PLAYOFF|PRO ?SET|O-PEE)/i;
+  /^[^a-z]{0,5}[@&] ?(?:19|20)\d\d|^FROM 20|\bT[O0D][PR]PS|PAN[I1]?N|(?:19|20)\d\d ?(?:LEAF|FLEER|SCORE|PINNACLE|PACIFIC T|PLAYOFF\b|PRO ?SET|O-PEE)/i;
 // Script logos and old abbreviations, as OCR reads them.
 const LOGO_SPELLINGS: [RegExp, string][] = [
-  [/^[tl]?[oe0]?pp[s5]\b|\bt[oe]pes\b|T\. ?C\. ?G\b/i, 'Topps'],
+  [
+    /^(?:[tl]?[oe0]?pp[s5]|t?opp$)\b|\bt[oe]pes\b|T\. ?C\. ?G\b|\bT\w{2}PS(?= ?CHEW| ?COMPANY)/i,
+    'Topps',
+  ],
   [/\bO\. ?P\. ?C\b/i, 'O-Pee-Chee'],
+  [/^P?[AO]NINI?$/, 'Panini'],
   [/^PR[A-Z0-9]{1,2}M$/, 'Prizm'],
   [
     /CERTIFIED ?AUTO|TOPPS ?CERTIFIED|LIMITED ?EDITION|PHOENIX ?(?:SUNS|COYOTES|CARDINALS|MERCURY)/i,
@@ -42,11 +51,16 @@ const LOGO_SPELLINGS: [RegExp, string][] = [
   ],
 ];
 // Panini names the release on every back, as in "2021-22 PANINI - MOSAIC BASKETBALL".
-const PANINI_RELEASE_PATTERN = /\d ?PANINI ?[-—] ?(.{3,40}?) ?(?:BASEBALL|BASKETBALL|FOOTBALL|HOCKEY|SOCCER|RACING|$)/im;
+const PANINI_RELEASE_PATTERN =
+  /\d ?PANINI ?[-—] ?(.{3,40}?) ?(?:BASEBALL|BASKETBALL|FOOTBALL|HOCKEY|SOCCER|RACING|$)/im;
 const EVIDENCE_SCORES = {legalText: 3, logo: 2, fuzzyLogo: 1, prose: 1};
 
 export function isLegalLine(line: {text: string}): boolean {
-  return LEGAL_LINE_PATTERN.test(line.text.replace(/(?<=[A-Z])0/g, 'O'));
+  const text = createPhrase(line.text);
+  return (
+    LEGAL_LINE_PATTERN.test(line.text) ||
+    LEGAL_PHRASES.some(phrase => containsPhrase(text, phrase))
+  );
 }
 
 function prepareText(sides: SideReading[]): ProductText {
@@ -138,7 +152,9 @@ function findProductLine(
         second.score - first.score ||
         Number(second.product.brandName === brandNames[0]) -
           Number(first.product.brandName === brandNames[0]) ||
-        (brands.length === 0 ? getBrandRank(first.product) - getBrandRank(second.product) : 0) ||
+        (brands.length === 0
+          ? getBrandRank(first.product) - getBrandRank(second.product)
+          : 0) ||
         second.product.phrase.length - first.product.phrase.length,
     )
     .at(0)?.product;
@@ -181,15 +197,23 @@ function describeProduct(
 }
 
 /** Finds the set and maker of a sports card from its logos and legal lines. */
-export function findProduct(sides: SideReading[], year: number | null): Product {
+export function findProduct(
+  sides: SideReading[],
+  year: number | null,
+): Product {
   const lines = sides.flatMap(side => side.lines);
   const product = describeProduct(prepareText(sides), year);
   if (product === null) {
-    const owner = findCopyrightOwner(lines.filter(line => !/PROPERTIES|PLAYERS/i.test(line.text)));
+    const owner = findCopyrightOwner(
+      lines.filter(line => !/PROPERTIES|PLAYERS/i.test(line.text)),
+    );
     return {setName: owner, manufacturer: owner};
   }
   const releaseName = PANINI_RELEASE_PATTERN.exec(joinLines(lines))?.[1];
-  return {...product, setName: product.setName ?? (releaseName ? formatTitle(releaseName) : null)};
+  return {
+    ...product,
+    setName: product.setName ?? (releaseName ? formatTitle(releaseName) : null),
+  };
 }
 
 /** Returns the maker of a release with a name such as "Bowman Chrome" or "Select FIFA". */

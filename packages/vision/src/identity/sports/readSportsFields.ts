@@ -1,16 +1,17 @@
 import {type CardFields, EMPTY_FIELDS} from '../CardReading';
+import {FRANCHISES, GENERIC_NICKNAMES} from '../facts/teams';
 import {type CardLine, joinLines, type SideReading} from '../SideReading';
 import {detectLanguage} from '../text/detectLanguage';
-import {
-  findLatestYear,
-  
-  repairDigits,
-} from '../text/printedFields';
+import {containsWords, createPhrase} from '../text/phrases';
+import {findLatestYear, repairDigits} from '../text/printedFields';
 import {findCardNumbers} from './findCardNumbers';
 import {findPlayerNames} from './findPlayerNames';
 import {findProduct, isLegalLine} from './findProduct';
 
-const SEASON_PATTERN = /((?:19|20)(\d\d)) ?[-/ ] ?(?:19|20)?(\d\d)(?!\d)/;
+const NICKNAMES = FRANCHISES.filter(
+  ({nickname}) => !GENERIC_NICKNAMES.has(nickname),
+).map(({nickname}) => createPhrase(nickname));
+const SEASON_PATTERN = /((?:19|20)(\d\d)) ?[-/]? ?(?:19|20)?(\d\d)(?!\d)/;
 const LOGO_YEAR_PATTERN =
   /^(?:(?:FLEER|DONRUSS|SCORE|LEAF|TOPPS|ULTRA|BOWMAN)\W{0,2}([89]\d)|\W?([89]\d) ?(?:FLEER|DONRUSS|ULTRA))$/im;
 const VARIANT_PATTERNS: [RegExp, string][] = [
@@ -70,6 +71,7 @@ export function readSportsFields(
   const sides = back === null ? [front] : [front, back];
   const lines = sides.flatMap(side => side.lines);
   const text = joinLines(lines);
+  const phrase = createPhrase(text);
   const year = findReleaseYear(front, lines);
   return {
     ...EMPTY_FIELDS,
@@ -84,6 +86,7 @@ export function readSportsFields(
     // A number on the front is a jersey number far more often than the card's.
     cardNumbers: findCardNumbers(back?.lines ?? []),
     serialNumber: findSerialNumber(lines),
+    hasTeamName: NICKNAMES.some(nickname => containsWords(phrase, nickname)),
     isRookie: /^RC$|ROOKIE/im.test(joinLines(front.lines)),
   };
 }

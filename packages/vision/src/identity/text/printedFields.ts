@@ -12,8 +12,8 @@ const COPYRIGHT_OWNER_PATTERN =
 /** Reads O as 0 and l or I as 1 where they stand among digits. */
 export function repairDigits(text: string): string {
   return text.replace(
-    /(?<![A-Za-z])(?:[Oo]|[lI](?=9\d\d))?\d(?:[\dOolI]*\d)?(?:[Oo](?![A-Za-z]))?|\d[Oo]\d/g,
-    digits => digits.replace(/[Oo]/g, '0').replace(/[lI]/g, '1'),
+    /(?<![A-Za-z])(?:[Oo]|[lIL](?=9\d\d))?\d(?:[\dOolI]*\d)?(?:[Oo](?![A-Za-z]))?|\d[Oo]\d/g,
+    digits => digits.replace(/[Oo]/g, '0').replace(/[lIL]/g, '1'),
   );
 }
 
