@@ -64,7 +64,9 @@ const MIN_EVIDENCE_SHARE = 0.02;
 const MIN_EVIDENCE_COUNT = 3;
 /** A guess needs this share of all typical values, so that a mixed collection gets none. */
 const MIN_AGREEMENT_SHARE = 0.9;
+/** The part of the file that a guess reads. */
 const GUESS_ROW_COUNT = 2000;
+const GUESS_COLUMN_COUNT = 40;
 
 function matchCategory(
   patterns: CategoryPatterns,
@@ -102,7 +104,9 @@ export function guessCategory(rows: readonly TableRow[]): Category | null {
   const sampleRows = rows.slice(0, GUESS_ROW_COUNT);
   const votes = sampleRows.flatMap(({cells}) =>
     VALUE_PATTERNS.filter(([, pattern]) =>
-      cells.some(cell => pattern.test(cell.trim())),
+      cells
+        .slice(0, GUESS_COLUMN_COUNT)
+        .some(cell => pattern.test(cell.trim())),
     ),
   );
   const minVoteCount = Math.max(

@@ -253,6 +253,9 @@ export const REPORT_STYLES = html`<style>
     justify-content: space-between;
     margin-bottom: 6px;
   }
+  .corners .frame {
+    margin: 0;
+  }
   .corners > .caption {
     width: 32px;
   }
