@@ -29,7 +29,7 @@ export function PlanSection(): ReactElement {
       </Section>
     );
   }
-  const {plan, gradesAllowed, gradesUsed, periodEnd} = entitlement;
+  const {plan, gradesAllowed, gradesUsed, periodEnd, pendingPlan} = entitlement;
   const pendingChange = describePendingPlan(entitlement);
   return (
     <Section title="Plan">
@@ -57,9 +57,18 @@ export function PlanSection(): ReactElement {
           </AppText>
         </View>
       </View>
-      {pendingChange && (
-        <Notice icon="calendar-clock" message={pendingChange} />
-      )}
+      {pendingChange &&
+        (pendingPlan === 'free' ? (
+          <AppText variant="caption" color="onSurfaceVariant">
+            {pendingChange}
+          </AppText>
+        ) : (
+          <Notice
+            tone="warning"
+            icon="calendar-clock"
+            message={pendingChange}
+          />
+        ))}
       <AppButton
         variant={plan === 'free' ? 'primary' : 'secondary'}
         label={plan === 'pro' ? 'Change plan' : 'Upgrade'}

@@ -35,14 +35,14 @@ export function SignInSection(): ReactElement {
           <SettingsRow
             icon="email-plus-outline"
             title="Link an e-mail"
-            subtitle="Keep your cards if you change phones"
+            subtitle="Keep your cards on any phone"
             onPress={openLinkDialog}
           />
           <Divider />
           <SettingsRow
             icon="login"
             title="Sign in to your account"
-            subtitle="The cards on this phone come with you"
+            subtitle="Your cards come with you"
             onPress={() => navigation.navigate('AccountSignIn')}
           />
         </>

@@ -58,7 +58,7 @@ export function DeleteAccountScreen({
         <SettingsRow
           icon="image-outline"
           title="Your photos"
-          subtitle="Closed to everyone at once, and erased within 30 days."
+          subtitle="Erased from our servers within 30 days."
         />
         <Divider />
         <SettingsRow

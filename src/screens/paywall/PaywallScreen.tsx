@@ -68,9 +68,7 @@ export function PaywallScreen({
             />
           ))}
         </View>
-        {isAnonymous && (
-          <LinkEmailPrompt reason="Use your plan and cards on any phone" />
-        )}
+        {isAnonymous && <LinkEmailPrompt reason="Use your plan on any phone" />}
       </View>
       <RenewalTerms />
     </Screen>
