@@ -1,16 +1,8 @@
+import {DEFAULT_GRADING_FEES, type GradingFees} from '@mintgauge/core';
 import {useQuery, useQueryClient} from '@tanstack/react-query';
 import {usePlatform} from '../context/PlatformContext';
 
 const STORAGE_KEY = 'gradingFees';
-
-/** The costs of having one card graded. */
-export interface GradingFees {
-  gradingCents: number;
-  shippingCents: number;
-}
-
-/** Round figures for an economy service and insured post both ways. */
-const DEFAULT_FEES: GradingFees = {gradingCents: 3000, shippingCents: 1500};
 
 /** Returns the fees last entered on this device. */
 export function useGradingFees(): {
@@ -26,7 +18,7 @@ export function useGradingFees(): {
     staleTime: Infinity,
   });
   return {
-    fees: {...DEFAULT_FEES, ...storedFees},
+    fees: {...DEFAULT_GRADING_FEES, ...storedFees},
     async saveFees(changes) {
       const changedFees = {...storedFees, ...changes};
       await keyValueStorage.setItem(STORAGE_KEY, JSON.stringify(changedFees));

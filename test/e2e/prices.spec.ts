@@ -130,9 +130,9 @@ test('"Worth grading?" follows the fees and concludes nothing without prices', a
   await getButton(page, 'Compare PSA prices').click();
   for (const text of [
     'It needs PSA 8 to break even',
-    '−$25.00',
-    '+$55.00',
-    '+$305.00',
+    '−$62.63',
+    '+$6.77',
+    '+$223.64',
     'PSA 7–9 is an estimate',
   ]) {
     await expect(getVisibleText(page, text)).toBeVisible();

@@ -1,4 +1,4 @@
-import {amountTextSchema} from '@mintgauge/core';
+import {amountTextSchema, percentageTextSchema} from '@mintgauge/core';
 import {type ReactElement, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {formatMoney} from '../../utils/formatters';
@@ -6,10 +6,19 @@ import {TextFieldDialog} from '../cards/TextFieldDialog';
 import {AppIcon, AppText, Touchable} from '../shared';
 import {AmountRow} from './AmountRow';
 
+const UNITS = {
+  money: {schema: amountTextSchema, formatAmount: formatMoney},
+  percentage: {
+    schema: percentageTextSchema,
+    formatAmount: (amount: number): string => `${amount}%`,
+  },
+};
+
 interface EditableAmountRowProps {
   label: string;
   fieldLabel: string;
   amount: number | null;
+  unit?: keyof typeof UNITS;
   /** Receives null for an emptied field. */
   onSave: (amount: number | null) => Promise<unknown>;
 }
@@ -18,10 +27,12 @@ export function EditableAmountRow({
   label,
   fieldLabel,
   amount,
+  unit = 'money',
   onSave,
 }: EditableAmountRowProps): ReactElement {
   const [isEditing, setIsEditing] = useState(false);
-  const amountText = amount === null ? 'Add' : formatMoney(amount);
+  const {schema, formatAmount} = UNITS[unit];
+  const amountText = amount === null ? 'Add' : formatAmount(amount);
   return (
     <>
       <Touchable
@@ -44,7 +55,7 @@ export function EditableAmountRow({
           title={label}
           label={fieldLabel}
           initialText={amount?.toFixed(2) ?? ''}
-          schema={amountTextSchema}
+          schema={schema}
           inputProps={{inputMode: 'decimal', selectTextOnFocus: true}}
           onSave={onSave}
           onClose={() => setIsEditing(false)}

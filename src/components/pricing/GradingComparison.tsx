@@ -42,7 +42,7 @@ export function GradingComparison({
     prices,
     gradeRange,
     estimatedValue,
-    fees.gradingCents + fees.shippingCents,
+    fees,
   );
   return (
     <>
@@ -89,6 +89,13 @@ export function GradingComparison({
             onSave={amount => saveFees({[field]: convertToCents(amount ?? 0)})}
           />
         ))}
+        <EditableAmountRow
+          label="Selling fee on the difference"
+          fieldLabel="Percent of the sale price"
+          unit="percentage"
+          amount={fees.sellingPercentage}
+          onSave={percentage => saveFees({sellingPercentage: percentage ?? 0})}
+        />
       </View>
     </>
   );

@@ -16,3 +16,10 @@ export const amountTextSchema = z
   )
   .transform(text => (text === '' ? null : Number(text.replace(/,/g, ''))))
   .pipe(amountSchema.nullable());
+
+/** Typed text to a percentage, or null when it is empty. */
+export const percentageTextSchema = z
+  .string()
+  .transform(text => text.replace('%', ''))
+  .pipe(amountTextSchema)
+  .refine(percentage => (percentage ?? 0) < 100, 'Enter less than 100.');

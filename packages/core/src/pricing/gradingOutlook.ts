@@ -2,6 +2,20 @@ import {convertToCents} from '../common';
 import type {GradeRange} from '../grading';
 import type {GradedPrice} from './price.schema';
 
+/** The costs of having one card graded and of selling it. */
+export interface GradingFees {
+  gradingCents: number;
+  shippingCents: number;
+  sellingPercentage: number;
+}
+
+/** October 2026: PSA's Standard service, its lowest return shipping, and eBay's fee for trading cards. */
+export const DEFAULT_GRADING_FEES: GradingFees = {
+  gradingCents: 5999,
+  shippingCents: 1999,
+  sellingPercentage: 13.25,
+};
+
 export interface GradingOutcome extends GradedPrice {
   /** The slab's price less the ungraded price and the fees; null when either price is missing. */
   gainCents: number | null;
@@ -14,6 +28,20 @@ export interface GradingOutlook {
   verdict: 'gain' | 'mixed' | 'loss' | 'unknown';
   /** The lowest grade from which grading pays, possibly above the range; "none" when even a 10 loses. */
   breakEvenGrade: number | 'none' | 'unknown';
+}
+
+/** Either sale pays the selling fee, so only the fee on the difference counts against grading. */
+function computeGainCents(
+  slabValue: number,
+  ungradedValue: number,
+  fees: GradingFees,
+): number {
+  const premiumCents =
+    convertToCents(slabValue) - convertToCents(ungradedValue);
+  const sellingCents = Math.round(
+    (premiumCents * fees.sellingPercentage) / 100,
+  );
+  return premiumCents - sellingCents - fees.gradingCents - fees.shippingCents;
 }
 
 function findBreakEvenGrade(
@@ -50,16 +78,14 @@ export function computeGradingOutlook(
   prices: readonly GradedPrice[],
   gradeRange: GradeRange,
   ungradedValue: number | null,
-  feesCents: number,
+  fees: GradingFees,
 ): GradingOutlook {
   const allOutcomes = prices.map(price => ({
     ...price,
     gainCents:
       price.median === null || ungradedValue === null
         ? null
-        : convertToCents(price.median) -
-          convertToCents(ungradedValue) -
-          feesCents,
+        : computeGainCents(price.median, ungradedValue, fees),
   }));
   const outcomes = allOutcomes.filter(
     ({grade}) => grade <= Math.ceil(gradeRange.maxGrade),

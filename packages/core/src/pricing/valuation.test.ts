@@ -115,12 +115,11 @@ test.each([
       sampleCount: 3,
     }));
     expect(
-      computeGradingOutlook(
-        prices,
-        {minGrade: 7, maxGrade: 9},
-        ungradedValue,
-        4500,
-      ),
+      computeGradingOutlook(prices, {minGrade: 7, maxGrade: 9}, ungradedValue, {
+        gradingCents: 3000,
+        shippingCents: 1500,
+        sellingPercentage: 0,
+      }),
     ).toMatchObject({
       verdict,
       breakEvenGrade,
@@ -128,6 +127,16 @@ test.each([
     });
   },
 );
+
+test('charges the selling fee on the difference between slab and ungraded prices', () => {
+  const {outcomes} = computeGradingOutlook(
+    [{grade: 10, median: 300, sampleCount: 3}],
+    {minGrade: 10, maxGrade: 10},
+    100,
+    {gradingCents: 5000, shippingCents: 2000, sellingPercentage: 10},
+  );
+  expect(outcomes[0].gainCents).toBe(11_000);
+});
 
 test('reads typed amounts and refuses other text', () => {
   expect(
