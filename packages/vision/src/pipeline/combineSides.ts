@@ -1,10 +1,8 @@
 import {
   type AnalysisKind,
   type AnalysisRefusal,
-  computeCenteringPercentages,
-  describeGrade,
+  deriveMeasurements,
   type GradeMeasurements,
-  limitGradeRange,
 } from '@mintgauge/core';
 import {type CardReading, identifyCard} from '../identity';
 import {isDuplicatePhoto} from '../quality';
@@ -28,20 +26,13 @@ function combineConditions(
     front.wear,
     back?.wear ?? null,
   );
-  const centeringPercentages = computeCenteringPercentages(
-    front.geometry.centeringLines,
-    back?.geometry.centeringLines ?? null,
-  );
-  const measurements = {
+  return deriveMeasurements({
     ...scores,
-    centeringPercentages,
     defects,
     wearGradeRange,
-    psaGradeRange: limitGradeRange(wearGradeRange, centeringPercentages),
     geometry: {front: front.geometry, back: back?.geometry ?? null},
     modelVersion: getModelVersion(),
-  };
-  return {...measurements, explanation: describeGrade(measurements)};
+  });
 }
 
 /** Combines the sides of one card. An identification ignores a refused back; a grade reports the refusal. */
