@@ -1,29 +1,39 @@
 import type {RasterImage} from '../image';
+import {clamp, computeSigmoid} from '../math';
+import {alignEdges} from './alignEdges';
 import type {CardDetection} from './CardDetection';
 import {createCardOutline} from './createCardOutline';
 import {fitEdges} from './fitEdges';
 import {locateCard} from './locateCard';
+import {CERTAIN_SCORE, selectEdges} from './selectEdges';
 
-/** Geometry alone cannot tell a card from another rectangle of the same shape. */
-const GEOMETRIC_CONFIDENCE = 0.75;
+/** Unclear edges and an odd shape count against a card, but never enough to overrule a clear card face. */
+const LOGIT_PER_SCORE = 0.4;
+const MAX_LOGIT_PENALTY = 3;
 
-/** Finds the card in a photo, or returns null when there is none. */
+/**
+ * Finds the central, largest card in a photo. Returns null when nothing has a card's shape; another flat rectangle,
+ * such as a sheet of paper, gives a detection with low confidence.
+ */
 export async function detectCard(
   photo: RasterImage,
 ): Promise<CardDetection | null> {
-  const proposal = locateCard(photo);
-  if (proposal === null) {
+  const location = await locateCard(photo);
+  if (location === null) {
     return null;
   }
-  const longSide = Math.max(photo.width, photo.height);
-  const corners = fitEdges(
+  const {corners, score} = await selectEdges(
     photo,
-    fitEdges(photo, proposal, longSide / 100),
-    Math.max(4, longSide / 400),
+    alignEdges(photo, location.corners),
+  );
+  const logitPenalty = clamp(
+    LOGIT_PER_SCORE * (CERTAIN_SCORE - score),
+    0,
+    MAX_LOGIT_PENALTY,
   );
   return {
-    outline: createCardOutline(corners, photo),
-    confidence: GEOMETRIC_CONFIDENCE,
-    holder: 'none',
+    outline: createCardOutline(fitEdges(photo, corners), photo),
+    confidence: computeSigmoid(location.cardLogit - logitPenalty),
+    holder: location.holder,
   };
 }

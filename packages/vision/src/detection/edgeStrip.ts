@@ -1,18 +1,14 @@
 import {
   computeHomography,
-  computeMeanSize,
   getRectangleCorners,
   type Line,
   mapCorners,
   type Quadrilateral,
-  transformCorners,
   transformPoint,
 } from '../geometry';
 import type {ImageSize} from '../image';
 import type {LineFit} from '../math';
-
-/** Geometric mean of a standard card's sides. It sets the scale until the nominal size is chosen. */
-export const MEAN_SIDE_MM = 75;
+import {estimateSizeMm, projectRectangle} from './cardPlane';
 
 export const EDGE_INDICES = [0, 1, 2, 3] as const;
 
@@ -33,20 +29,13 @@ export function getStripCorners(
     corners,
     (_corner, index) => corners[(index + edgeIndex) % 4],
   );
-  const {width, height} = computeMeanSize(rotated);
-  const cardDepthMm = MEAN_SIDE_MM * Math.sqrt(height / width);
-  return transformCorners(
-    computeHomography(
-      getRectangleCorners({x: 0, y: 0, width: 1, height: cardDepthMm}),
-      rotated,
-    ),
-    getRectangleCorners({
-      x: -overhang,
-      y: -halfDepthMm,
-      width: 1 + 2 * overhang,
-      height: 2 * halfDepthMm,
-    }),
-  );
+  const {width} = estimateSizeMm(rotated);
+  return projectRectangle(rotated, {
+    x: -overhang * width,
+    y: -halfDepthMm,
+    width: (1 + 2 * overhang) * width,
+    height: 2 * halfDepthMm,
+  });
 }
 
 /** Converts a line in the continuous pixel coordinates of a resampled strip to photo coordinates. */

@@ -1,26 +1,22 @@
-import {
-  computeArea,
-  intersectEdges,
-  type Line,
-  type Quadrilateral,
-} from '../geometry';
+import {intersectEdges, type Line, type Quadrilateral} from '../geometry';
 import {CHANNEL_COUNT, type RasterImage} from '../image';
-import {fitRobustLine, interpolatePeakPosition, type LineSample} from '../math';
-import {
-  convertStripLine,
-  EDGE_INDICES,
-  getStripCorners,
-  MEAN_SIDE_MM,
-} from './edgeStrip';
+import {fitRobustLine, type LineSample} from '../math';
+import {estimatePixelsPerMm} from './cardPlane';
+import {convertStripLine, EDGE_INDICES, getStripCorners} from './edgeStrip';
 import {samplePlanes, type SamplingGrid} from './samplePlanes';
 
 const GRID: SamplingGrid = {width: 48, height: 32, tapCountX: 8, tapCountY: 1};
 const PLANE_LENGTH = GRID.width * GRID.height;
+/** Three rows of the edge network, whose choice among parallel lines must stand. */
+const SEARCH_RADIUS_MM = 0.4;
+const MIN_SEARCH_RADIUS_PIXELS = 3;
 /** Stops short of rounded and worn corners. */
 const OVERHANG = -0.06;
 /** The gradient compares this many rows on each side of a row boundary. */
 const GRADIENT_RADIUS_ROWS = 3;
 const PRIOR_DEVIATION_ROWS = 7;
+/** Leaves the gentle slope of an adjacent shadow out of the centroid. */
+const PEAK_BASE_FRACTION = 0.25;
 const INLIER_TOLERANCE_ROWS = 4;
 const MIN_INLIER_COUNT = 16;
 /** Gradients above this step (about 25 of 255 levels) weigh the same, so a bright chip cannot outvote the edge. */
@@ -64,6 +60,24 @@ function computeGradientProfile(
   return profile;
 }
 
+/** Returns the centroid of a peak above PEAK_BASE_FRACTION. Its maximum alone would lock onto pixel boundaries. */
+function computePeakCentroid(profile: Float32Array, peakRow: number): number {
+  const base = PEAK_BASE_FRACTION * profile[peakRow];
+  let weight = profile[peakRow] - base;
+  let moment = 0;
+  for (const step of [-1, 1]) {
+    for (
+      let row = peakRow + step;
+      profile[row] > base && profile[row] <= profile[row - step];
+      row += step
+    ) {
+      weight += profile[row] - base;
+      moment += (profile[row] - base) * (row - peakRow);
+    }
+  }
+  return peakRow + moment / weight;
+}
+
 /** Returns the strongest gradient peak of a column, favouring peaks near the middle row. */
 function findEdgeSample(planes: Float32Array, column: number): LineSample {
   const profile = computeGradientProfile(planes, column);
@@ -84,7 +98,7 @@ function findEdgeSample(planes: Float32Array, column: number): LineSample {
   }
   return {
     x: column + 0.5,
-    y: interpolatePeakPosition(profile, peakRow),
+    y: computePeakCentroid(profile, peakRow),
     weight: Math.min(bestScore, SATURATING_GRADIENT),
   };
 }
@@ -110,16 +124,17 @@ function fitEdge(
 }
 
 /**
- * Moves each edge to the sub-pixel colour step within `searchRadiusPixels` of it. An edge without a straight step,
+ * Moves each edge to the sub-pixel colour step beside it. An edge without a straight step,
  * such as one on the photo's border, stays where it is.
  */
 export function fitEdges(
   photo: RasterImage,
   corners: Quadrilateral,
-  searchRadiusPixels: number,
 ): Quadrilateral {
-  const halfDepthMm =
-    (searchRadiusPixels * MEAN_SIDE_MM) / Math.sqrt(computeArea(corners));
+  const halfDepthMm = Math.max(
+    SEARCH_RADIUS_MM,
+    MIN_SEARCH_RADIUS_PIXELS / estimatePixelsPerMm(corners),
+  );
   return intersectEdges(
     EDGE_INDICES.map(edgeIndex =>
       fitEdge(photo, corners, edgeIndex, halfDepthMm),

@@ -5,13 +5,14 @@ import {
   shrinkRegion,
 } from '../image';
 
-/** The luma of a card's face, without margin, at about the resolution of a small listing photo. */
+/** The luma of a card's face, without margin, at a low resolution. */
 export interface FaceLuma extends ImageSize {
   luma: Float32Array;
   pixelsPerMm: number;
 }
 
-const TARGET_PIXELS_PER_MM = 5;
+/** Coarse enough to average out sensor noise, which would pass for sharp detail. */
+const TARGET_PIXELS_PER_MM = 2.4;
 
 export function extractFaceLuma(cardImage: CardImage): FaceLuma {
   const {marginPixels, pixelsPerMm} = cardImage;

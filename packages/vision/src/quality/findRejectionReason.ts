@@ -1,28 +1,18 @@
 import type {RejectionReason} from '@mintgauge/core';
 import type {LocatedSide} from '../detection';
 import {extractFaceLuma, type FaceLuma} from './FaceLuma';
-import {measureBlurMm} from './measureBlur';
+import {isEdgeCutOff} from './isEdgeCutOff';
+import {measureBlur} from './measureBlur';
 import {measureGlareFraction} from './measureGlare';
 
-/** A typical border width: past it, a corner and the border beside it are both missing. */
-const MAX_CUT_OFF_MM = 3;
 /** Even a black card has text or artwork above this luma on 1% of its face. */
 const MIN_HIGHLIGHT_LUMA = 40;
 const MIN_HIGHLIGHT_FRACTION = 0.01;
 /** Edge wear is about 0.5 mm deep, so a wider blur erases it. */
-const MAX_BLUR_MM = 0.45;
+const MAX_BLUR_MM = 0.5;
+/** Sharp cards, even with ruled tables, stay below this; a shake of about 2 mm exceeds it. */
+const MAX_ANISOTROPY = 3.5;
 const MAX_GLARE_FRACTION = 0.15;
-
-/** Returns how far the outermost corner lies outside the photo; negative when all corners are inside. */
-function measureCutOffMm({photo, cardImage}: LocatedSide): number {
-  const distances = cardImage.outline.corners.flatMap(({x, y}) => [
-    -x,
-    -y,
-    x - photo.width,
-    y - photo.height,
-  ]);
-  return Math.max(...distances) / cardImage.sourcePixelsPerMm;
-}
 
 function measureHighlightFraction({luma}: FaceLuma): number {
   let highlightCount = 0;
@@ -41,8 +31,9 @@ export function findRejectionReason(side: LocatedSide): RejectionReason | null {
   if (measureGlareFraction(face) > MAX_GLARE_FRACTION) {
     return 'glare';
   }
-  if (measureCutOffMm(side) > MAX_CUT_OFF_MM) {
+  if (isEdgeCutOff(side.detection.outline, side.photo)) {
     return 'edge_cut_off';
   }
-  return measureBlurMm(face) > MAX_BLUR_MM ? 'blurred' : null;
+  const {blurMm, anisotropy} = measureBlur(face);
+  return blurMm > MAX_BLUR_MM || anisotropy > MAX_ANISOTROPY ? 'blurred' : null;
 }

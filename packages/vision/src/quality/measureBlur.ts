@@ -6,36 +6,50 @@ const DIRECTIONS = [
   [1, 1],
   [1, -1],
 ] as const;
+/** Leaves out the step from the card to its background. */
+const INSET_PIXELS = 3;
 
-/**
- * A step edge under a Gaussian blur of deviation s has sum(f'^4) / sum(f''^4) = 16 s^4 / 3. Fourth powers let the
- * strongest edges decide, so contrast, flat areas and sensor noise hardly change the estimate.
- */
-function estimateBlurSteps(
+export interface BlurMeasurement {
+  /** Deviation of the blur in its worst direction. Sampling gives a sharp photo about 0.3. */
+  blurMm: number;
+  /** Ratio of fine detail between the best and the worst direction. Camera shake erases it along one. */
+  anisotropy: number;
+}
+
+/** Returns the 4-norms of the first and second differences. In them the strongest edges outweigh flat areas and noise. */
+function measureDifferences(
   {luma, width, height}: FaceLuma,
   stride: number,
-): number {
+): {slope: number; curvature: number} {
   let slopeSum = 0;
-  let curvatureSum = 0;
-  for (let row = 1; row < height - 1; row++) {
-    for (let index = row * width + 1; index < (row + 1) * width - 1; index++) {
+  let curvatureSum = Number.EPSILON;
+  for (let row = INSET_PIXELS; row < height - INSET_PIXELS; row++) {
+    for (
+      let index = row * width + INSET_PIXELS;
+      index < (row + 1) * width - INSET_PIXELS;
+      index++
+    ) {
       const slope = luma[index + stride] - luma[index];
       const curvature = slope - luma[index] + luma[index - stride];
       slopeSum += slope * slope * slope * slope;
       curvatureSum += curvature * curvature * curvature * curvature;
     }
   }
-  return curvatureSum > 0
-    ? ((3 * slopeSum) / (16 * curvatureSum)) ** 0.25
-    : Infinity;
+  return {slope: slopeSum ** 0.25, curvature: curvatureSum ** 0.25};
 }
 
-/** Estimates the deviation of the blur in its worst direction, which covers both defocus and camera shake. */
-export function measureBlurMm(face: FaceLuma): number {
-  const blurPixels = DIRECTIONS.map(
-    ([stepX, stepY]) =>
-      estimateBlurSteps(face, stepY * face.width + stepX) *
-      Math.hypot(stepX, stepY),
+export function measureBlur(face: FaceLuma): BlurMeasurement {
+  const norms = DIRECTIONS.map(([stepX, stepY]) =>
+    measureDifferences(face, stepY * face.width + stepX),
   );
-  return Math.max(...blurPixels) / face.pixelsPerMm;
+  // A step edge under a Gaussian blur of deviation s has slope / curvature = s * (16 / 3) ** 0.25.
+  const blurPixels = norms.map(
+    ({slope, curvature}, index) =>
+      ((3 / 16) ** 0.25 * Math.hypot(...DIRECTIONS[index]) * slope) / curvature,
+  );
+  const curvatures = norms.map(norm => norm.curvature);
+  return {
+    blurMm: Math.max(...blurPixels) / face.pixelsPerMm,
+    anisotropy: Math.max(...curvatures) / Math.min(...curvatures),
+  };
 }
