@@ -1,7 +1,7 @@
 import {skipToken, useQuery} from '@tanstack/react-query';
 import {usePlatform} from '../context/PlatformContext';
 import {useUserServices} from '../context/ServicesContext';
-import type {PendingJob} from '../services/jobs/PendingJob';
+import {hasSucceeded, type PendingJob} from '../services/jobs/PendingJob';
 
 export const IMAGE_QUERY_KEY = 'image';
 
@@ -29,10 +29,9 @@ export function useThumbnailUri(imageId: string | null): string | null {
   return useImageUri(imageId);
 }
 
-/** Returns the URI of the job's front photo. */
+/** Returns the URI of the job's front photo; null after a success, which deletes the file. */
 export function useJobPhotoUri(job: PendingJob | null): string | null {
   const {fileSystem} = usePlatform();
-  return useUri('jobPhoto', job?.localImagePaths[0] ?? null, path =>
-    fileSystem.getDisplayUri(path),
-  );
+  const photoPath = job && !hasSucceeded(job) ? job.localImagePaths[0] : null;
+  return useUri('jobPhoto', photoPath, path => fileSystem.getDisplayUri(path));
 }

@@ -14,9 +14,10 @@ import {
   waitForResult,
   openCapture,
   takePhoto,
+  pickSample,
   acceptCrop,
 } from './support';
-import {blockApi} from './support/collectionActions';
+import {blockApi, getDialogButton} from './support/collectionActions';
 
 test.beforeEach(async ({page, expectedConsoleErrors}) => {
   expectedConsoleErrors.push(/net::ERR_(INTERNET_DISCONNECTED|FAILED)/);
@@ -109,4 +110,28 @@ test('a queued grade that finds no credit offers an upgrade or Identify', async 
   await getButton(page, 'Identify & price instead').click();
 
   await waitForResult(page);
+});
+
+test('a regrade that finishes in the background is listed until its Result is opened', async ({
+  page,
+}) => {
+  await submitSampleCard(page, 'grade');
+  await getButton(page, 'Save to collection').click();
+  await getDialogButton(page, 'Save').click();
+  await getButton(page, /^Regrade/).click();
+  const unblockApi = await blockApi(page);
+  await pickSample(page, 'Mateo Calloway, both sides');
+  await acceptCrop(page, 'front');
+  await acceptCrop(page, 'back');
+  await getButton(page, 'Continue in the background').click();
+  await goBack(page);
+  await unblockApi();
+
+  await getButton(page, /Michael Jordan.*New result/).click();
+  await waitForResult(page);
+  await getButton(page, 'Done').click();
+
+  await expect(getHeading(page, 'Reports (2)')).toBeVisible();
+  await goBack(page);
+  await expect(getHeading(page, 'Ready to scan')).toBeVisible();
 });

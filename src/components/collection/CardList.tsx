@@ -11,6 +11,8 @@ import {CardRow} from '../cards/CardRow';
 import {CardTile} from '../cards/CardTile';
 
 const GRID_COLUMN_COUNT = 3;
+/** FlashList's default on a phone. Its default in a browser doubles the off-screen rows that each sort renders. */
+const DRAW_DISTANCE = 250;
 
 interface CardListProps {
   cards: readonly CollectionCard[];
@@ -62,6 +64,7 @@ export function CardList({
       keyExtractor={getCardId}
       renderItem={renderCard}
       numColumns={isGrid ? GRID_COLUMN_COUNT : 1}
+      drawDistance={DRAW_DISTANCE}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={isGrid && styles.gridHeader}
       ListEmptyComponent={emptyState}

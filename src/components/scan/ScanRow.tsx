@@ -1,11 +1,32 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
+import {useCard} from '../../hooks/useCard';
 import {findIdentityDoubt, type Scan} from '../../services/jobs/groupScans';
+import {hasSucceeded} from '../../services/jobs/PendingJob';
 import {CardRow} from '../cards/CardRow';
 import {Tag} from '../shared';
 import {JobRow} from './JobRow';
 
 const DOUBT_LABELS = {name: 'Check the name', printing: 'Check the version'};
+
+function RescanRow({
+  cardId,
+  onPress,
+}: {
+  cardId: string;
+  onPress: () => void;
+}): ReactNode {
+  const {data: card} = useCard(cardId);
+  return (
+    card && (
+      <CardRow
+        card={card}
+        tags={<Tag tone="primary" label="New result" />}
+        onPress={onPress}
+      />
+    )
+  );
+}
 
 interface ScanRowProps {
   scan: Scan;
@@ -17,11 +38,13 @@ interface ScanRowProps {
 export function ScanRow({scan, tags}: ScanRowProps): ReactElement {
   const navigation = useNavigation();
   if (scan.type === 'job') {
-    return (
-      <JobRow
-        job={scan.job}
-        onPress={() => navigation.navigate('Analyzing', {jobId: scan.id})}
-      />
+    const {job} = scan;
+    const openJob = (): void =>
+      navigation.navigate('Analyzing', {jobId: job.id});
+    return job.cardId !== null && hasSucceeded(job) ? (
+      <RescanRow cardId={job.cardId} onPress={openJob} />
+    ) : (
+      <JobRow job={job} onPress={openJob} />
     );
   }
   const doubt = findIdentityDoubt(scan.card);

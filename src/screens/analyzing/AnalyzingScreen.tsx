@@ -10,7 +10,7 @@ import {
   ScreenHeader,
 } from '../../components/shared';
 import {useIsOnline} from '../../hooks/useIsOnline';
-import {useAwaitJob, useJob} from '../../hooks/useJobs';
+import {useAwaitJob, useJob, useJobActions} from '../../hooks/useJobs';
 import type {StackScreenProps} from '../../navigation/routes';
 import {getBatchSettings} from '../../services/jobs/groupScans';
 
@@ -18,8 +18,10 @@ export function AnalyzingScreen({
   navigation,
   route,
 }: StackScreenProps<'Analyzing'>): ReactElement {
-  const job = useJob(route.params.jobId);
-  useAwaitJob(route.params.jobId);
+  const {jobId} = route.params;
+  const {discardJobs} = useJobActions();
+  const job = useJob(jobId);
+  useAwaitJob(jobId);
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
   const interruption = job && getJobInterruption(job, isOnline);
@@ -35,8 +37,11 @@ export function AnalyzingScreen({
         isRegrade,
         mismatchedSubjectName: outcome.mismatchedSubjectName ?? undefined,
       });
+      if (isRegrade) {
+        void discardJobs([jobId]);
+      }
     }
-  }, [isFocused, outcome, isRegrade, navigation]);
+  }, [isFocused, outcome, isRegrade, navigation, discardJobs, jobId]);
 
   const continuesUnattended =
     job !== null && (interruption === null || interruption.remedy === 'wait');

@@ -7,10 +7,10 @@ import type {ConnectionMonitor} from '../ConnectionMonitor';
 import type {CollectionRepository} from '../replica/CollectionRepository';
 import type {SyncService} from '../SyncService';
 import type {CancelTimer, TimerClock} from '../TimerClock';
+import {deleteFinishedJobs} from './deleteFinishedJobs';
 import {describeFailure, type JobFailure} from './describeFailure';
 import type {JobStore} from './JobStore';
 import {
-  hasSucceeded,
   isInProgress,
   type JobPatch,
   type JobRequest,
@@ -47,7 +47,7 @@ export class JobQueue {
   async start(): Promise<void> {
     const {connection, repository} = this.dependencies;
     await this.store.loadJobs();
-    await this.deleteFinishedJobs();
+    await deleteFinishedJobs(this.store, repository);
     await this.store.updateJobs(
       job => job.state === 'uploading' || job.state === 'analyzing',
       QUEUED_STATE,
@@ -108,20 +108,6 @@ export class JobQueue {
   discardJobs(jobIds: readonly string[]): Promise<void> {
     jobIds.forEach(jobId => this.runningJobs.get(jobId)?.abort());
     return this.store.deleteJobs(jobIds);
-  }
-
-  /** A successful job is kept while its card is under Recent scans, because it links the card to its batch. */
-  private async deleteFinishedJobs(): Promise<void> {
-    const recentScans = await this.dependencies.repository.listRecentScans();
-    const recentCardIds = new Set(recentScans.map(card => card.id));
-    await this.store.deleteJobs(
-      this.store.jobs
-        .filter(hasSucceeded)
-        .filter(
-          job => !job.isPricePending && !recentCardIds.has(job.outcome.cardId),
-        )
-        .map(job => job.id),
-    );
   }
 
   private getNowMs(): number {

@@ -19,6 +19,7 @@ function buildJob(id, fields = {}) {
     ...QUEUED_STATE,
     id,
     kind: 'identify',
+    cardId: null,
     batchId: 'batch',
     createdAt: '1',
     localImagePaths: ['front'],

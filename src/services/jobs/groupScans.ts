@@ -91,15 +91,23 @@ export function groupScans(
 ): (Scan | Batch)[] {
   const remainingCards = new Map(unsavedCards.map(card => [card.id, card]));
   function listJobScans(job: PendingJob): Scan[] {
+    const jobScan: Scan = {
+      type: 'job',
+      id: job.id,
+      createdAt: job.createdAt,
+      job,
+    };
+    // A scan of an existing card stays listed until its Result is opened, which deletes the job.
+    if (job.cardId !== null) {
+      return [jobScan];
+    }
     const card = hasSucceeded(job) && remainingCards.get(job.outcome.cardId);
     if (card) {
       remainingCards.delete(card.id);
       return [createCardScan(card, job)];
     }
     // A job that has just succeeded stays listed, since `unsavedCards` is read a moment later.
-    return hasSucceeded(job) && !job.isPricePending
-      ? []
-      : [{type: 'job', id: job.id, createdAt: job.createdAt, job}];
+    return hasSucceeded(job) && !job.isPricePending ? [] : [jobScan];
   }
 
   const {'': singleJobs = [], ...jobsByBatch} = groupBy(
