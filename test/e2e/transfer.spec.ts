@@ -1,6 +1,8 @@
 import {readFile} from 'node:fs/promises';
 import path from 'node:path';
+import {DAY_MS} from '@mintgauge/core';
 import type {Page} from '@playwright/test';
+import {TestClient} from '../support/TestClient';
 import {
   expect,
   getButton,
@@ -13,7 +15,11 @@ import {
   waitForResult,
 } from './support';
 import {openAccountTab} from './support/accountActions';
-import {blockApi, getDialogButton} from './support/collectionActions';
+import {
+  blockApi,
+  getDialogButton,
+  openCollection,
+} from './support/collectionActions';
 
 const TYPED_CSV = `Shoebox cards;;;;;;;;
 
@@ -125,6 +131,30 @@ test('an unsaved, ungraded card is shared from Result without the server', async
   expect(pageCount).toBe(1);
   expect(text).toContain('Michael Jordan');
   expect(text).toContain('has not graded this card');
+});
+
+test('Card Detail exports the report that the user chooses', async ({
+  page,
+  server,
+}) => {
+  const {token} = await startAnonymously(page);
+  const client = new TestClient(server.url, token);
+  const {card, report} = await client.scanCard('grade');
+  server.clock.advanceTime(DAY_MS);
+  await client.scanCard('grade', {cardId: card.id});
+  await client.sendRequest('PATCH', `/cards/${card.id}`, {
+    savedAt: card.createdAt,
+  });
+  await page.reload();
+  await openCollection(page);
+  await getButton(page, /^Michael Jordan/).click();
+
+  await getButton(page, 'Export').click();
+  await page.getByRole('dialog').getByRole('radio').last().click();
+  await saveScreenshots(page, 'export-report-choice');
+  expect((await shareFile(page, /^CSV spreadsheet/)).text).toContain(
+    `"No","${report!.createdAt}"`,
+  );
 });
 
 test('a typed spreadsheet is previewed, imported once and exported', async ({

@@ -49,6 +49,9 @@ function ExportCardDialog({
         createEbayFormat([card.id]),
       ]}
       onClose={onClose}>
+      <AppText variant="secondary" color="onSurfaceVariant">
+        Your notes and what you paid are left out.
+      </AppText>
       {reportId === undefined && reports.length > 1 && (
         <View role="radiogroup" aria-label="Report to export">
           <AppText variant="overline" color="onSurfaceVariant">
@@ -66,9 +69,6 @@ function ExportCardDialog({
           ))}
         </View>
       )}
-      <AppText variant="caption" color="onSurfaceVariant">
-        Your notes and what you paid are left out.
-      </AppText>
     </ExportDialog>
   );
 }

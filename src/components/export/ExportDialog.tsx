@@ -32,7 +32,7 @@ interface ExportDialogProps {
   title: string;
   formats: readonly ExportFormat[];
   onClose: () => void;
-  /** Shown below the formats. */
+  /** Shown above the formats. */
   children?: ReactNode;
 }
 
@@ -56,6 +56,7 @@ export function ExportDialog({
       title={title}
       onDismiss={onClose}
       actions={<AppButton variant="text" label="Close" onPress={onClose} />}>
+      {children}
       {error && <Notice tone="error" message={getErrorMessage(error)} />}
       <View style={styles.formats}>
         {formats.map(format => {
@@ -89,7 +90,6 @@ export function ExportDialog({
           );
         })}
       </View>
-      {children}
     </AppDialog>
   );
 }
