@@ -98,11 +98,11 @@ async function matchSurname(
   sports: Category[],
   names: NameCandidate[],
 ): Promise<PlayerMatch[]> {
+  // The best reading can be a surname that was split at a given name, as "Cam Panella" is.
   const surname = names
-    .map(name => splitWords(name.text))
-    .find(
-      words => words.length === 1 && words[0].length >= MIN_SURNAME_LENGTH,
-    )?.[0];
+    .filter((name, rank) => rank === 0 || !name.text.includes(' '))
+    .map(name => createPersonKey(name.text))
+    .find(key => key.length >= MIN_SURNAME_LENGTH);
   const similarPlayers =
     surname === undefined
       ? []

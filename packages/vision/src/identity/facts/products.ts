@@ -120,3 +120,11 @@ export const RELEASE_QUALIFIERS = parseTable(`
   Women's Champions League|UEFA Women's Champions League; Club Competitions|UEFA Club Competitions; Premier League
   World Cup; Bundesliga; La Liga; Serie A; UEFA; FIFA; MLS; WNBA; WWE; AEW; UFC; Formula 1; NASCAR
 `).map(([phrase, suffix = phrase]) => ({phrase, suffix}));
+
+/** Card number prefixes of releases whose legal lines name only the brand. */
+export const TOPPS_SET_NAMES_BY_PREFIX = new Map(
+  parseTable(`
+    US|Topps Update; USC|Topps Chrome Update; HMT|Topps Chrome Update; BD|Bowman Draft; BDC|Bowman Draft Chrome
+    CDA|Bowman Draft Chrome; BCP|Bowman Chrome; CPA|Bowman Chrome
+  `).map(([prefix, setName]) => [prefix, setName]),
+);

@@ -35,7 +35,7 @@ const WESTERN_CODE_PATTERN =
 const JAPANESE_CODE_PATTERN = /^\W*[A-J]? ?((?:[S5][VYM]|S|M)\d{1,2}[A-Z+]?)/i;
 const SUBSET_NUMBER_PATTERN = /(TG|GG|SV|RC|H) ?(\d{1,3}) ?\/ ?\1 ?(\d{2,3})/;
 const PROMO_NUMBER_PATTERN =
-  /\b(SWSH|HGSS|SM|XY|BW|DP) ?(\d{2,3})\b(?![ a-z]*\/)|(SVP|MEP) ?(?:EN)? ?(\d{3})/;
+  /\b(SWSH|HGSS|SM|XY|BW|DP) ?(\d{2,3})\b(?![ a-z]*\/)|(SVP|MEP)\D{0,60}(\d{3})(?!\d)/;
 const JAPANESE_PROMO_PATTERN = /\d{3} ?\/ ?(?:S[VM]?|XY|BW|M)-P/;
 const MAX_CODE_CENTER_X = 0.4;
 const MAX_CODE_LINE_LENGTH = 24;
@@ -154,7 +154,11 @@ export function readPokemonFields(front: SideReading): CardFields {
         code.replace(/^[S5][VY]/, 'SV').replace(/(?<=[2-9])0$/, 'D'),
       )
     : findCodes(codeLines, WESTERN_CODE_PATTERN);
-  const promo = readPromoNumber(footerText);
+  const promo = readPromoNumber(
+    joinLines(
+      [...footerLines].sort((first, second) => first.centerX - second.centerX),
+    ),
+  );
   const fractionNumbers = findFractionNumbers(footerLines);
   const noticeYear = findLatestYear(footerLines);
   // Early notices start with the video game's years, 1995 to 1998.

@@ -1,15 +1,8 @@
-import {
-  isVerticalBox,
-  type RecognitionOptions,
-  sliceTextBox,
-  type TextBox,
-  truncateTextBox,
-} from '../../ocr';
+import {isVerticalBox, type TextBox, truncateTextBox} from '../../ocr';
 import {classifyCard, STRONG_SCORE} from '../classifyCard';
 import {findCardNumbers} from '../sports/findCardNumbers';
 import {hasPlayerName} from '../sports/findPlayerNames';
-import {isLegalLine} from '../sports/findProduct';
-import {findLatestYear} from '../text/printedFields';
+import {hasCopyrightYear, readLegalLines} from './readLegalLines';
 import type {SideReader} from './SideReader';
 
 // A game's common back has a logo or two; a sports back has a biography or statistics.
@@ -24,19 +17,12 @@ const MIN_TABLE_ROW_BOX_COUNT = 4;
 const NUMBER_BOX_COUNT = 8;
 const MAX_HEADING_ELONGATION = 13;
 const HEADING_BOX_COUNT = 4;
-const MAX_FINE_PRINT_THICKNESS_MM = 2.9;
-const MAX_FINE_PRINT_EDGE_DISTANCE_MM = 22;
-const FINE_PRINT_BOX_COUNT = 5;
+const MIN_LOGO_THICKNESS_MM = 2.9;
 const SAMPLE_ELONGATION = 12;
-const CONDENSED_RECOGNITION: RecognitionOptions = {
-  inputHeight: 32,
-  stretch: 1.7,
-};
 
 // Recognizer input pixels; 100,000 take about as long as decoding two 12 MP photos.
-const FINE_PRINT_PIXEL_LIMIT = 250_000;
-const PROSE_PIXEL_LIMIT = 130_000;
-const UNCLASSIFIED_PROSE_PIXEL_LIMIT = 280_000;
+const PROSE_PIXEL_LIMIT = 100_000;
+const UNCLASSIFIED_PROSE_PIXEL_LIMIT = 240_000;
 
 function sortBy(
   boxes: TextBox[],
@@ -47,10 +33,6 @@ function sortBy(
 
 function isShort(box: TextBox): boolean {
   return box.length < MAX_NUMBER_ELONGATION * box.thickness;
-}
-
-function hasYear(reader: SideReader): boolean {
-  return findLatestYear(reader.lines.filter(isLegalLine)) !== null;
 }
 
 function isTableCell(box: TextBox, shortBoxes: TextBox[]): boolean {
@@ -80,64 +62,6 @@ async function readNumbers(
       {...box, length: box.length + 0.3 * box.thickness},
       /^\D{0,4}\d{1,3}$/,
     );
-  }
-}
-
-/** Samples the start of each long line, then reads in full those in which the maker writes about itself. */
-async function readFinePrint(
-  reader: SideReader,
-  boxes: TextBox[],
-): Promise<void> {
-  const {widthMm, heightMm} = reader.outline;
-  const measureEdgeDistance = (box: TextBox): number =>
-    isVerticalBox(box)
-      ? Math.min(box.centerX, widthMm - box.centerX)
-      : heightMm - box.centerY;
-  const finePrintBoxes = sortBy(
-    boxes.filter(
-      box =>
-        !isShort(box) &&
-        box.thickness < MAX_FINE_PRINT_THICKNESS_MM &&
-        measureEdgeDistance(box) < MAX_FINE_PRINT_EDGE_DISTANCE_MM,
-    ),
-    measureEdgeDistance,
-  );
-  const makerBoxes: TextBox[] = [];
-  for (const box of finePrintBoxes.slice(0, FINE_PRINT_BOX_COUNT)) {
-    const isSampled =
-      box.length > 2 * SAMPLE_ELONGATION * box.thickness && !isVerticalBox(box);
-    const isMakerLine =
-      !isSampled ||
-      isLegalLine(
-        await reader.readBox(
-          truncateTextBox(box, SAMPLE_ELONGATION),
-          CONDENSED_RECOGNITION,
-        ),
-      );
-    if (isMakerLine) {
-      makerBoxes.unshift(box);
-    }
-  }
-  for (const box of makerBoxes) {
-    if (reader.spentPixelCount > FINE_PRINT_PIXEL_LIMIT) {
-      return;
-    }
-    // The detector often starts a line after its copyright signs and year.
-    const extendedBox = isVerticalBox(box)
-      ? box
-      : sliceTextBox(box, -2 * box.thickness, box.length);
-    const line = await reader.readBox(extendedBox, CONDENSED_RECOGNITION);
-    // The year follows the copyright sign, where the first reading often drops a digit.
-    if (
-      isLegalLine(line) &&
-      /^.{0,10}\d\d/.test(line.text) &&
-      !hasYear(reader)
-    ) {
-      await reader.readBox(truncateTextBox(extendedBox, SAMPLE_ELONGATION), {
-        ...CONDENSED_RECOGNITION,
-        inputHeight: 48,
-      });
-    }
   }
 }
 
@@ -223,25 +147,18 @@ export async function readBack(reader: SideReader): Promise<void> {
   await readNumbers(
     reader,
     footerBoxes.filter(
-      box => !hasNumber() || box.thickness > MAX_FINE_PRINT_THICKNESS_MM,
+      box => !hasNumber() || box.thickness > MIN_LOGO_THICKNESS_MM,
     ),
   );
-  await readFinePrint(
+  await readLegalLines(
     reader,
     footerBoxes.filter(box => !isVerticalBox(box)),
   );
-  if (!hasNumber() || !hasYear(reader)) {
+  if (!hasNumber() || !hasCopyrightYear(reader)) {
     // Some designs put the number mid-height or run the copyright along a side.
     const fineBoxes = await reader.detectCardBoxes('fine');
     await readNumbers(reader, hasNumber() ? [] : fineBoxes);
-    await readFinePrint(
-      reader,
-      hasYear(reader)
-        ? []
-        : fineBoxes.filter(
-            box => isVerticalBox(box) || !reader.lines.some(isLegalLine),
-          ),
-    );
+    await readLegalLines(reader, hasCopyrightYear(reader) ? [] : fineBoxes);
   }
   await readProse(
     reader,

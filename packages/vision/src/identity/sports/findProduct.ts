@@ -44,9 +44,10 @@ const LOGO_SPELLINGS: [RegExp, string][] = [
   ],
   [/\bO\. ?P\. ?C\b/i, 'O-Pee-Chee'],
   [/^P?[AO]NINI?$/, 'Panini'],
+  [/^O?WMAN$/, 'Bowman'],
   [/^PR[A-Z0-9]{1,2}M$/, 'Prizm'],
   [
-    /CERTIFIED ?AUTO|TOPPS ?CERTIFIED|LIMITED ?EDITION|PHOENIX ?(?:SUNS|COYOTES|CARDINALS|MERCURY)/i,
+    /CERTIFIED ?AUTO|TOPPS ?CERTIFIED|LIMITED ?EDITION|R[O0]{2}KIE ?STARS|PHOENIX ?(?:SUNS|COYOTES|CARDINALS|MERCURY)/i,
     '',
   ],
 ];

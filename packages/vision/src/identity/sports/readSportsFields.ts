@@ -1,4 +1,5 @@
 import {type CardFields, EMPTY_FIELDS} from '../CardReading';
+import {TOPPS_SET_NAMES_BY_PREFIX} from '../facts/products';
 import {FRANCHISES, GENERIC_NICKNAMES} from '../facts/teams';
 import {type CardLine, joinLines, type SideReading} from '../SideReading';
 import {detectLanguage} from '../text/detectLanguage';
@@ -73,9 +74,16 @@ export function readSportsFields(
   const text = joinLines(lines);
   const phrase = createPhrase(text);
   const year = findReleaseYear(front, lines);
+  const {manufacturer, setName} = findProduct(sides, year);
+  // A number on the front is a jersey number far more often than the card's.
+  const cardNumbers = findCardNumbers(back?.lines ?? []);
+  const prefixSetName = TOPPS_SET_NAMES_BY_PREFIX.get(
+    cardNumbers.at(0)?.split(/[-\d]/)[0] ?? '',
+  );
   return {
     ...EMPTY_FIELDS,
-    ...findProduct(sides, year),
+    manufacturer,
+    setName: (manufacturer === 'Topps' ? prefixSetName : undefined) ?? setName,
     names: findPlayerNames(sides),
     year,
     variant:
@@ -83,10 +91,9 @@ export function readSportsFields(
         .map(([, name]) => name)
         .join(', ') || null,
     language: detectLanguage(lines),
-    // A number on the front is a jersey number far more often than the card's.
-    cardNumbers: findCardNumbers(back?.lines ?? []),
+    cardNumbers,
     serialNumber: findSerialNumber(lines),
     hasTeamName: NICKNAMES.some(nickname => containsWords(phrase, nickname)),
-    isRookie: /^RC$|ROOKIE/im.test(joinLines(front.lines)),
+    isRookie: /^RC$|R[O0]{2}[KH]IE/im.test(joinLines(front.lines)),
   };
 }
