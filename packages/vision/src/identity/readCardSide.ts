@@ -1,10 +1,9 @@
 import type {CardSide} from '@mintgauge/core';
 import type {CardDetection} from '../detection';
-import {type QuarterTurns, rotateOutline} from '../geometry';
 import type {RasterImage} from '../image';
 import {classifyCard} from './classifyCard';
 import {findPokemonBackTurns} from './reading/findPokemonBackTurns';
-import {findQuarterTurns} from './reading/findQuarterTurns';
+import {findUprightReader} from './reading/findUprightReader';
 import {inspectMagicFrame} from './reading/inspectMagicFrame';
 import {readBack} from './reading/readBack';
 import {readFront} from './reading/readFront';
@@ -12,10 +11,11 @@ import {readSlabLabel} from './reading/readSlabLabel';
 import {SideReader} from './reading/SideReader';
 import type {SideReading} from './SideReading';
 
-function createReading(
-  {outline, lines}: SideReader,
-  quarterTurns: QuarterTurns,
-): SideReading {
+function createReading({
+  outline,
+  lines,
+  quarterTurns,
+}: SideReader): SideReading {
   return {
     quarterTurns,
     widthMm: outline.widthMm,
@@ -36,22 +36,18 @@ export async function readCardSide(
 ): Promise<SideReading> {
   const initialReader = new SideReader(photo, outline);
   const pokemonBackTurns =
-    side === 'back' ? findPokemonBackTurns(photo, outline) : null;
-  const quarterTurns =
-    pokemonBackTurns ?? (await findQuarterTurns(initialReader, side));
-  const reader =
-    quarterTurns === 0
-      ? initialReader
-      : new SideReader(photo, rotateOutline(outline, quarterTurns));
+    side === 'back' ? findPokemonBackTurns(initialReader) : null;
+  if (pokemonBackTurns !== null) {
+    return createReading(initialReader.createRotatedReader(pokemonBackTurns));
+  }
+  const reader = await findUprightReader(initialReader, side);
   if (side === 'back') {
-    if (pokemonBackTurns === null) {
-      await readBack(reader);
-    }
-    return createReading(reader, quarterTurns);
+    await readBack(reader);
+    return createReading(reader);
   }
   await readFront(reader);
   return {
-    ...createReading(reader, quarterTurns),
+    ...createReading(reader),
     // A slab is sometimes taken for a toploader.
     labelLines: holder === 'none' ? [] : await readSlabLabel(photo, outline),
     magicFrame:

@@ -1,4 +1,9 @@
-import {computeCardToPhotoHomography} from '../../geometry';
+import {isDeepStrictEqual} from 'node:util';
+import {
+  computeCardToPhotoHomography,
+  type QuarterTurns,
+  rotateOutline,
+} from '../../geometry';
 import type {CardOutline, ImageSize, RasterImage} from '../../image';
 import {
   countInputPixels,
@@ -55,16 +60,28 @@ export class SideReader {
   spentPixelCount = 0;
   private readonly plane: TextPlane;
   private readonly cardBoxes: {coarse?: TextBox[]; fine?: TextBox[]} = {};
-  private readonly reliableReadings: {
+  private readonly readings: {
     cover: TextBox;
+    options: RecognitionOptions;
     reading: RecognizedText;
   }[] = [];
 
   constructor(
     photo: RasterImage,
     readonly outline: CardOutline,
+    /** The rotation of `outline` relative to the detected one. */
+    readonly quarterTurns: QuarterTurns = 0,
   ) {
     this.plane = {photo, homography: computeCardToPhotoHomography(outline)};
+  }
+
+  /** Returns an empty reader of the same side, turned clockwise. */
+  createRotatedReader(quarterTurns: QuarterTurns): SideReader {
+    return new SideReader(
+      this.plane.photo,
+      rotateOutline(this.outline, quarterTurns),
+      ((this.quarterTurns + quarterTurns) % 4) as QuarterTurns,
+    );
   }
 
   createBox({left, top, right, bottom}: Zone): TextBox {
@@ -109,21 +126,26 @@ export class SideReader {
     return recognizeText(this.plane, box, options);
   }
 
-  /** Reads `box` and records its text. A box that has been read reliably is not read again. */
+  /** Reads `box` and records its text. A box that has been read reliably, or in just this way, is not read again. */
   async readBox(
     box: TextBox,
     options = FAST_RECOGNITION,
   ): Promise<RecognizedText> {
-    const earlier = this.reliableReadings.find(({cover}) =>
-      isCoveredBy(box, cover, MAX_OVERHANG),
+    const earlier = this.readings.find(entry =>
+      entry.reading.confidence >= RELIABLE_CONFIDENCE
+        ? isCoveredBy(box, entry.cover, MAX_OVERHANG)
+        : entry.options === options && isDeepStrictEqual(entry.cover, box),
     );
     if (earlier !== undefined) {
       return earlier.reading;
     }
-    const reading = await this.probeBox(await this.orientBox(box), options);
-    if (reading.confidence >= RELIABLE_CONFIDENCE) {
-      this.reliableReadings.push({cover: box, reading});
-    }
+    // A vertical line runs either way.
+    const isReversed = isVerticalBox(box) && (await this.isReversed(box));
+    const reading = await this.probeBox(
+      isReversed ? reverseTextBox(box) : box,
+      options,
+    );
+    this.readings.push({cover: box, options, reading});
     if (reading.confidence >= MIN_LINE_CONFIDENCE) {
       this.lines.push({
         ...reading,
@@ -160,17 +182,14 @@ export class SideReader {
     }
   }
 
-  /** A vertical line runs either way; its first word or two tell which. */
-  private async orientBox(box: TextBox): Promise<TextBox> {
-    if (!isVerticalBox(box)) {
-      return box;
-    }
+  /** Tests by its first word or two whether a line reads better from its other end. */
+  async isReversed(box: TextBox): Promise<boolean> {
     const probe = truncateTextBox(box, PROBE_ELONGATION);
     const forwardLegibility = measureLegibility(await this.probeBox(probe));
-    return measureLegibility(await this.probeBox(reverseTextBox(probe))) >
+    return (
+      measureLegibility(await this.probeBox(reverseTextBox(probe))) >
       forwardLegibility
-      ? reverseTextBox(box)
-      : box;
+    );
   }
 }
 

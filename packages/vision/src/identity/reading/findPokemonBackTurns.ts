@@ -1,6 +1,6 @@
-import {type QuarterTurns, rotateOutline} from '../../geometry';
-import type {CardOutline, RasterImage} from '../../image';
-import {SideReader, WHOLE_CARD, type Zone} from './SideReader';
+import type {QuarterTurns} from '../../geometry';
+import type {RasterImage} from '../../image';
+import {type SideReader, WHOLE_CARD, type Zone} from './SideReader';
 
 const THUMBNAIL_SIZE = {width: 50, height: 70};
 const LOGO_ZONES: Zone[] = [
@@ -58,16 +58,12 @@ function measureChroma(
  * The Pokémon back prints its yellow logo both ways up, so its text cannot orient it. Returns the rotation that puts the
  * red half of its Poké Ball on top, or null for any other back.
  */
-export function findPokemonBackTurns(
-  photo: RasterImage,
-  outline: CardOutline,
-): QuarterTurns | null {
+export function findPokemonBackTurns(reader: SideReader): QuarterTurns | null {
   const [portraitTurns, oppositeTurns]: QuarterTurns[] =
-    outline.heightMm > outline.widthMm ? [0, 2] : [1, 3];
-  const thumbnail = new SideReader(
-    photo,
-    rotateOutline(outline, portraitTurns),
-  ).sampleZone(WHOLE_CARD, THUMBNAIL_SIZE);
+    reader.outline.heightMm > reader.outline.widthMm ? [0, 2] : [1, 3];
+  const thumbnail = reader
+    .createRotatedReader(portraitTurns)
+    .sampleZone(WHOLE_CARD, THUMBNAIL_SIZE);
   const hasLogosOnBlue = LOGO_ZONES.every((logoZone, index) => {
     const borderYellowness = measureChroma(
       thumbnail,

@@ -1,4 +1,10 @@
-import {isVerticalBox, type TextBox, truncateTextBox} from '../../ocr';
+import {
+  isCoveredBy,
+  isVerticalBox,
+  reverseTextBox,
+  type TextBox,
+  truncateTextBox,
+} from '../../ocr';
 import {classifyCard, STRONG_SCORE} from '../classifyCard';
 import {findCardNumbers} from '../sports/findCardNumbers';
 import {hasPlayerName} from '../sports/findPlayerNames';
@@ -8,15 +14,18 @@ import type {SideReader} from './SideReader';
 // A game's common back has a logo or two; a sports back has a biography or statistics.
 const MAX_GAME_BACK_BOX_COUNT = 5;
 const HEADER_STRIP = {heightMm: 17, pixelsPerUnit: 9};
+const SIDE_STRIP_HEIGHT_MM = 10;
 const HEADING_ZONE = {left: 0.06, top: 0.02, right: 0.94, bottom: 0.14};
 const FOOTER_STRIP = {heightMm: 15, pixelsPerUnit: 13};
 
 // Elongations are lengths in line thicknesses.
 const MAX_NUMBER_ELONGATION = 4.5;
+const MAX_NUMBER_THICKNESS_MM = 12;
 const MIN_TABLE_ROW_BOX_COUNT = 4;
 const NUMBER_BOX_COUNT = 8;
 const MAX_HEADING_ELONGATION = 13;
-const HEADING_BOX_COUNT = 4;
+const MIN_HEADING_ELONGATION = 2.5;
+const HEADING_BOX_COUNT = 5;
 const MIN_LOGO_THICKNESS_MM = 2.9;
 const SAMPLE_ELONGATION = 12;
 
@@ -35,6 +44,14 @@ function isShort(box: TextBox): boolean {
   return box.length < MAX_NUMBER_ELONGATION * box.thickness;
 }
 
+function rankHeading(box: TextBox): number {
+  return box.centerY / 12 - box.thickness;
+}
+
+function hasNumber(reader: SideReader): boolean {
+  return findCardNumbers(reader.lines).length > 0;
+}
+
 function isTableCell(box: TextBox, shortBoxes: TextBox[]): boolean {
   const rowBoxes = shortBoxes.filter(
     other =>
@@ -49,7 +66,9 @@ async function readNumbers(
   reader: SideReader,
   boxes: TextBox[],
 ): Promise<void> {
-  const shortBoxes = boxes.filter(isShort);
+  const shortBoxes = boxes.filter(
+    box => isShort(box) && box.thickness < MAX_NUMBER_THICKNESS_MM,
+  );
   const rankedBoxes = sortBy(
     shortBoxes.filter(box => !isTableCell(box, shortBoxes)),
     box =>
@@ -95,73 +114,116 @@ async function isGameBack(
   return Math.max(mtg, pokemon, yugioh) >= STRONG_SCORE;
 }
 
-/** Reads an upright back in order of value: card number, headings, legal lines, then prose. Statistics are skipped. */
-export async function readBack(reader: SideReader): Promise<void> {
-  const coarseBoxes = sortBy(
-    await reader.detectCardBoxes('coarse'),
-    box => box.centerY / 12 - box.thickness,
+async function detectFooterBoxes(
+  reader: SideReader,
+  stripHeightMm: number,
+): Promise<TextBox[]> {
+  const zone = {
+    left: 0,
+    right: 1,
+    top: 1 - stripHeightMm / reader.outline.heightMm,
+    bottom: 1,
+  };
+  return (await reader.detectBoxes(zone, FOOTER_STRIP)).filter(
+    box => !isVerticalBox(box),
   );
-  if (await isGameBack(reader, coarseBoxes)) {
-    return;
+}
+
+/** Some designs run the copyright notice along the right or left edge. */
+async function readSideNotices(reader: SideReader): Promise<void> {
+  for (const quarterTurns of [1, 3] as const) {
+    const sideReader = reader.createRotatedReader(quarterTurns);
+    const boxes = await detectFooterBoxes(sideReader, SIDE_STRIP_HEIGHT_MM);
+    const longestBox = sortBy(boxes, box => -box.length).find(
+      box => !isShort(box),
+    );
+    const isReversed =
+      longestBox !== undefined && (await sideReader.isReversed(longestBox));
+    await readLegalLines(
+      sideReader,
+      isReversed ? boxes.map(reverseTextBox) : boxes,
+    );
+    reader.lines.push(
+      ...sideReader.lines.map(line => ({
+        ...line,
+        centerX: quarterTurns === 1 ? line.centerY : 1 - line.centerY,
+        centerY: quarterTurns === 1 ? 1 - line.centerX : line.centerX,
+        isVertical: true,
+      })),
+    );
+    if (hasCopyrightYear(reader)) {
+      return;
+    }
   }
-  const {heightMm} = reader.outline;
-  const headerZone = {
+}
+
+async function readHeader(
+  reader: SideReader,
+  coarseBoxes: TextBox[],
+): Promise<void> {
+  const zone = {
     left: 0,
     right: 1,
     top: -0.02,
-    bottom: HEADER_STRIP.heightMm / heightMm,
+    bottom: HEADER_STRIP.heightMm / reader.outline.heightMm,
   };
-  // The strip's lower edge cuts the lines beyond this.
-  const headerLineZone = {...headerZone, bottom: 0.85 * headerZone.bottom};
-  const footerZone = {
-    left: 0,
-    right: 1,
-    top: 1 - FOOTER_STRIP.heightMm / heightMm,
-    bottom: 1,
-  };
-  const headerBoxes = await reader.detectBoxes(headerZone, HEADER_STRIP);
-  const footerBoxes = await reader.detectBoxes(footerZone, FOOTER_STRIP);
-  const hasNumber = (): boolean => findCardNumbers(reader.lines).length > 0;
-
-  await readNumbers(reader, headerBoxes);
-  const headingBoxes = [
-    coarseBoxes.filter(
-      box => !isShort(box) || !reader.isInZone(box, headerLineZone),
+  const boxes = await reader.detectBoxes(zone, HEADER_STRIP);
+  await readNumbers(reader, boxes);
+  const headingBoxes = sortBy(
+    [...boxes, ...coarseBoxes].filter(
+      box =>
+        box.length > MIN_HEADING_ELONGATION * box.thickness &&
+        box.length < MAX_HEADING_ELONGATION * box.thickness,
     ),
-    sortBy(
-      headerBoxes.filter(box => !isShort(box)),
-      box => -box.thickness,
-    ).slice(0, 2),
-  ].flatMap(boxes =>
-    boxes
-      .filter(box => box.length < MAX_HEADING_ELONGATION * box.thickness)
-      .slice(0, HEADING_BOX_COUNT),
+    rankHeading,
   );
-  for (const box of headingBoxes) {
+  const distinctBoxes = headingBoxes.filter(
+    (box, index) =>
+      !headingBoxes.slice(0, index).some(cover => isCoveredBy(box, cover, 1)),
+  );
+  for (const box of distinctBoxes.slice(0, HEADING_BOX_COUNT)) {
     await reader.readBox(box);
   }
   if (!hasPlayerName(reader.lines)) {
     await reader.readRows(HEADING_ZONE, 1);
   }
+}
+
+/** Reads an upright back in order of value: card number, headings, legal lines, then prose. Statistics are skipped. */
+export async function readBack(reader: SideReader): Promise<void> {
+  const coarseBoxes = await reader.detectCardBoxes('coarse');
+  if (await isGameBack(reader, coarseBoxes)) {
+    return;
+  }
+  await readHeader(reader, coarseBoxes);
+  const footerBoxes = await detectFooterBoxes(reader, FOOTER_STRIP.heightMm);
   // With the number known, the only short lines of interest are the maker's and the league's logos.
   await readNumbers(
     reader,
-    footerBoxes.filter(
-      box => !hasNumber() || box.thickness > MIN_LOGO_THICKNESS_MM,
-    ),
+    hasNumber(reader)
+      ? footerBoxes.filter(box => box.thickness > MIN_LOGO_THICKNESS_MM)
+      : [
+          ...footerBoxes,
+          ...coarseBoxes.filter(box => box.centerY > HEADER_STRIP.heightMm),
+        ],
   );
-  await readLegalLines(
-    reader,
-    footerBoxes.filter(box => !isVerticalBox(box)),
-  );
-  if (!hasNumber() || !hasCopyrightYear(reader)) {
-    // Some designs put the number mid-height or run the copyright along a side.
-    const fineBoxes = await reader.detectCardBoxes('fine');
-    await readNumbers(reader, hasNumber() ? [] : fineBoxes);
-    await readLegalLines(reader, hasCopyrightYear(reader) ? [] : fineBoxes);
+  if (!hasNumber(reader)) {
+    await readNumbers(
+      reader,
+      (await reader.detectCardBoxes('fine')).filter(
+        box => box.centerY < reader.outline.heightMm - FOOTER_STRIP.heightMm,
+      ),
+    );
+  }
+  await readLegalLines(reader, footerBoxes);
+  if (!hasCopyrightYear(reader)) {
+    await readSideNotices(reader);
   }
   await readProse(
     reader,
-    coarseBoxes.filter(box => !isShort(box) && !headingBoxes.includes(box)),
+    sortBy(
+      coarseBoxes.filter(box => !isShort(box)),
+      rankHeading,
+    ),
   );
 }

@@ -17,17 +17,23 @@ const NON_NUMBER_PATTERN =
   /^(?:ALL-|CO-|RD\d|HT|WT|W-L|[123]B-|OF-|SS-|[CGF]-[CGF]$|F[GT]M?-)/;
 const MIN_NUMBER_SCORE = 1.5;
 
-/** The number stands alone near an edge of the back, usually in a top corner, and is larger than the statistics. */
+/** The number stands alone near an edge of the back, usually in a top corner. */
+function scoreEdgeProximity({centerX, centerY}: CardLine): number {
+  const sideScore = Math.abs(centerX - 0.5) > 0.3 ? 0.4 : 0;
+  if (centerY < 0.24) {
+    return 1.5 - 2 * centerY + sideScore;
+  }
+  if (centerY < 0.5) {
+    return 3 * sideScore - 0.4;
+  }
+  return sideScore - (centerY > 0.85 ? 0 : 0.5);
+}
+
+/** It is also larger than the statistics. */
 function scoreNumberPosition(line: CardLine): number {
-  const isNearSide = Math.abs(line.centerX - 0.5) > 0.28;
-  const edgeScore =
-    line.centerY < 0.24
-      ? 1.5 - 2 * line.centerY
-      : Number(line.centerY > 0.85) * 0.5 - 0.5;
   return (
-    edgeScore +
-    (isNearSide ? 0.4 : 0) +
-    0.4 * (Math.min(line.heightMm, 5.5) - 2.5) +
+    scoreEdgeProximity(line) +
+    0.4 * (Math.min(line.heightMm, 5.5) - 2.3) +
     4 * (line.confidence - 0.95)
   );
 }

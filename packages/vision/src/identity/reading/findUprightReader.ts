@@ -1,5 +1,4 @@
 import type {CardSide} from '@mintgauge/core';
-import type {QuarterTurns} from '../../geometry';
 import {
   isVerticalBox,
   reverseTextBox,
@@ -16,7 +15,7 @@ import {
 const SIDEWAYS_MARGIN_MM: Record<CardSide, number> = {front: 55, back: 25};
 const MIN_LINE_ELONGATION = 2;
 const MAX_PROBE_COUNT = 5;
-const FULL_PROBE_LENGTH_MM = 15;
+const FULL_PROBE_LENGTH_MM = 20;
 // In legible characters. Upside-down text never reads this well, so no reversed reading is needed.
 const CONCLUSIVE_LEAD = 6;
 // People photograph cards upright, so turning one over takes clear evidence.
@@ -30,12 +29,8 @@ async function measureReverseLead(
   // Names and credits stand near the edges, and a Japanese card has its only Latin text there.
   const rankBox = (box: TextBox): number =>
     Math.min(box.length, FULL_PROBE_LENGTH_MM) +
-    Math.abs(
-      isVerticalBox(box)
-        ? box.centerX - reader.outline.widthMm / 2
-        : box.centerY - reader.outline.heightMm / 2,
-    ) /
-      2;
+    Math.min(PROBE_ELONGATION * box.thickness, FULL_PROBE_LENGTH_MM) +
+    Math.abs(box.centerY - reader.outline.heightMm / 2) / 2;
   const probes = [...boxes]
     .sort((first, second) => rankBox(second) - rankBox(first))
     .slice(0, MAX_PROBE_COUNT);
@@ -47,56 +42,54 @@ async function measureReverseLead(
     if (lead > -CONCLUSIVE_LEAD) {
       lead += measureLegibility(await reader.probeBox(reverseTextBox(probe)));
     }
-    if (Math.abs(lead) >= CONCLUSIVE_LEAD) {
+    if (lead <= -MIN_LEAD || lead >= CONCLUSIVE_LEAD) {
       break;
     }
   }
   return lead;
 }
 
-async function estimateDirection(
-  reader: SideReader,
+function selectLines(boxes: TextBox[]): TextBox[] {
+  return boxes.filter(box => box.length >= MIN_LINE_ELONGATION * box.thickness);
+}
+
+function isSideways(
+  {outline}: SideReader,
   boxes: TextBox[],
   side: CardSide,
-): Promise<{quarterTurns: QuarterTurns; isLegible: boolean}> {
-  const lines = boxes.filter(
-    box => box.length >= MIN_LINE_ELONGATION * box.thickness,
-  );
-  const verticalExcessMm = lines.reduce(
+): boolean {
+  const verticalExcessMm = selectLines(boxes).reduce(
     (sum, box) => sum + (isVerticalBox(box) ? box.length : -box.length),
     0,
   );
-  const isPortrait = reader.outline.heightMm > reader.outline.widthMm;
-  const isSideways =
-    verticalExcessMm > (isPortrait ? SIDEWAYS_MARGIN_MM[side] : 0);
-  const reverseLead = await measureReverseLead(
-    reader,
-    lines.filter(box => isVerticalBox(box) === isSideways),
+  return (
+    verticalExcessMm >
+    (outline.heightMm > outline.widthMm ? SIDEWAYS_MARGIN_MM[side] : 0)
   );
-  // Vertical boxes are detected as reading downwards.
-  const [forwardTurns, reverseTurns]: QuarterTurns[] = isSideways
-    ? [3, 1]
-    : [0, 2];
-  return {
-    quarterTurns: reverseLead > 0 ? reverseTurns : forwardTurns,
-    isLegible: Math.abs(reverseLead) >= MIN_LEAD,
-  };
 }
 
-/** Returns the rotation that makes most of a side's text read from left to right, or 0 when none of it is legible. */
-export async function findQuarterTurns(
+/** Returns a reader in which most of the side's text runs from left to right, or `reader` itself when none is legible. */
+export async function findUprightReader(
   reader: SideReader,
   side: CardSide,
-): Promise<QuarterTurns> {
+): Promise<SideReader> {
+  // A landscape back turned over like a page has its top on the right.
+  const sidewaysReader = reader.createRotatedReader(3);
   for (const scale of ['coarse', 'fine'] as const) {
-    const {quarterTurns, isLegible} = await estimateDirection(
+    const candidate = isSideways(
       reader,
       await reader.detectCardBoxes(scale),
       side,
+    )
+      ? sidewaysReader
+      : reader;
+    const lines = selectLines(await candidate.detectCardBoxes(scale)).filter(
+      box => !isVerticalBox(box),
     );
-    if (isLegible) {
-      return quarterTurns;
+    const reverseLead = await measureReverseLead(candidate, lines);
+    if (Math.abs(reverseLead) >= MIN_LEAD) {
+      return reverseLead > 0 ? candidate.createRotatedReader(2) : candidate;
     }
   }
-  return 0;
+  return reader;
 }
