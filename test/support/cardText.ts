@@ -52,6 +52,7 @@ export function createSideReading(
     ...CARD_SIZE,
     lines: createLines(specs),
     labelLines: [],
+    isPokemonBack: false,
     magicFrame: null,
     ...overrides,
   };

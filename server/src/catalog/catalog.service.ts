@@ -17,7 +17,10 @@ import {
   listNewestCards,
 } from './catalog.repository';
 import type {CatalogCard, CatalogName} from './CatalogEntry';
-import {resolveGameCard} from './matching/resolveGameCard';
+import {
+  resolveGameCard,
+  resolveUnclassifiedCard,
+} from './matching/resolveGameCard';
 import {resolveSportsCard} from './matching/resolveSportsCard';
 import {createWordQueries} from './searchWords';
 
@@ -68,11 +71,16 @@ export async function searchCatalog(
 }
 
 /** Corrects and completes a reading from the catalog. Without a match it returns `reading.identification`. */
-export function resolveIdentification(
+export async function resolveIdentification(
   database: Queryable,
   reading: CardReading,
 ): Promise<Identification> {
-  return isSportsCategory(reading.identification.category)
-    ? resolveSportsCard(database, reading)
-    : resolveGameCard(database, reading);
+  const resolveCard = isSportsCategory(reading.identification.category)
+    ? resolveSportsCard
+    : resolveGameCard;
+  return (
+    (await resolveCard(database, reading)) ??
+    (await resolveUnclassifiedCard(database, reading)) ??
+    reading.identification
+  );
 }

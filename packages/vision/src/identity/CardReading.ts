@@ -47,4 +47,6 @@ export interface CardReading {
   identification: Identification;
   fields: CardFields;
   categoryScores: Record<Category, number>;
+  /** The front read as a card of any game, when its wording hardly tells the category. */
+  alternativeGameFields: CardFields | null;
 }

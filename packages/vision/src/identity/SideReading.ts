@@ -31,6 +31,8 @@ export interface SideReading {
   lines: CardLine[];
   /** Text above a slabbed card, in the slab's own upright direction. */
   labelLines: CardLine[];
+  /** That back is recognized by its colours and has no lines. */
+  isPokemonBack: boolean;
   /** Null unless this is the front of a Magic card. */
   magicFrame: MagicFrame | null;
 }

@@ -2,6 +2,7 @@ import {type Category, categorySchema} from '@mintgauge/core';
 import {CATEGORY_WORDING} from './facts/categoryWording';
 import {OTHER_GAMES, type OtherGame} from './facts/otherGames';
 import {parseList} from './facts/parseFacts';
+import {POKEMON_SPECIES} from './facts/pokemonSpecies';
 import {
   FRANCHISES,
   GENERIC_NICKNAMES,
@@ -55,6 +56,14 @@ const NATIONAL_TEAM_KEYS = new Set(
   NATIONAL_TEAMS.map(name => createPhrase(name).key),
 );
 
+// Shorter species names include words and surnames, such as Golem and Durant.
+const SPECIES_KEYS = new Set(
+  POKEMON_SPECIES.map(({name}) => createPhrase(name).key).filter(
+    key => key.length > 6,
+  ),
+);
+const MAX_TITLE_CENTER_Y = 0.15;
+
 const LAYOUT_PATTERNS: [Category, RegExp, number][] = [
   ['pokemon', /\bHP ?\d{1,2}0|\d{1,2}0 ?HP/i, 2],
   ['pokemon', /弱点|抵抗|[進进]化/, STRONG_SCORE],
@@ -81,7 +90,10 @@ export function findBestCategory(scores: Record<Category, number>): Category {
 }
 
 /** Scores each category by the teams, leagues, publishers and rules vocabulary in `lines`. */
-export function classifyCard(lines: CardLine[]): Classification {
+export function classifyCard(
+  lines: CardLine[],
+  hasPokemonBack = false,
+): Classification {
   const rawText = joinLines(lines);
   const text = createPhrase(rawText);
   const lineKeys = lines.map(line => createPhrase(line.text).key);
@@ -106,6 +118,12 @@ export function classifyCard(lines: CardLine[]): Classification {
       scores[category] += WEAK_SCORE;
     }
   }
+  const hasSpeciesTitle = lines.some(
+    (line, index) =>
+      line.centerY < MAX_TITLE_CENTER_Y && SPECIES_KEYS.has(lineKeys[index]),
+  );
+  scores.pokemon +=
+    STRONG_SCORE * (Number(hasSpeciesTitle) + Number(hasPokemonBack));
   scores.soccer += NICKNAME_SCORE * countPhrases(text, CLUB_PHRASES);
   scores.soccer += lineKeys.some(key => NATIONAL_TEAM_KEYS.has(key))
     ? WEAK_SCORE

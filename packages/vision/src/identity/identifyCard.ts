@@ -117,11 +117,14 @@ export function identifyCard(
   back: SideReading | null,
 ): CardReading {
   const label = parseSlabLabel(front.labelLines);
-  const classification = classifyCard([
-    ...front.lines,
-    ...(back?.lines ?? []),
-    ...(label ? front.labelLines : []),
-  ]);
+  const classification = classifyCard(
+    [
+      ...front.lines,
+      ...(back?.lines ?? []),
+      ...(label ? front.labelLines : []),
+    ],
+    back?.isPokemonBack,
+  );
   const gameFields = readGameFields(front, classification);
   const defaultCategory = gameFields === null ? 'other_sport' : 'other_tcg';
   const layoutCategory =
@@ -153,5 +156,9 @@ export function identifyCard(
     },
     fields,
     categoryScores,
+    alternativeGameFields:
+      categoryScores[bestCategory] < STRONG_SCORE - 1
+        ? readUnlistedGameFields(front)
+        : null,
   };
 }

@@ -173,6 +173,30 @@ describe('Magic', () => {
     });
   });
 
+  test.each([
+    [4.6, 'Limited Edition Alpha'],
+    [2.6, 'Limited Edition Beta'],
+  ])(
+    'ranks sets by a corner radius of %f mm',
+    (cornerRadiusMm, expectedSetName) => {
+      const {candidates} = identifyFront(
+        [
+          ['Marsh Heron', 0.25, 0.06, 4],
+          ['Sorcery', 0.2, 0.57],
+          ['Illus. Ana Lindqvist', 0.35, 0.92],
+        ],
+        {
+          magicFrame: {
+            borderColor: 'black',
+            cornerRadiusMm,
+            hasListSymbol: false,
+          },
+        },
+      );
+      expect(candidates[0].setName).toBe(expectedSetName);
+    },
+  );
+
   test('offers the undated sets that have the border of an undated card', () => {
     const {subjectName, candidates} = identifyFront(
       [

@@ -1,5 +1,10 @@
 import {describe, expect, test} from 'vitest';
-import {type LineSpec, renderTextCard} from '../../../../test/support/cardText';
+import {drawText} from '../../../../dev/samples/card/text';
+import {
+  createSideReading,
+  type LineSpec,
+  renderTextCard,
+} from '../../../../test/support/cardText';
 import {rotateOutline} from '../geometry';
 import {identifyCard} from './identifyCard';
 import {readCardSide} from './readCardSide';
@@ -84,6 +89,30 @@ test('reads a slab label from the photo above the card', async () => {
     year: 1961,
     cardNumber: '212',
     slab: {company: 'PSA', grade: 6, certificateNumber: '40718265'},
+  });
+});
+
+test('reads the number and a sideways copyright notice from a sports back', async () => {
+  const notice = `<g transform="translate(59.5 70) rotate(-90)">${drawText('© 1991 FLEER CORP. PRINTED IN U.S.A.', [0, 0], {size: 1.6, fill: '#eee'})}</g>`;
+  const {photo, detection} = await renderTextCard(
+    [
+      ['214', 0.1, 0.06, 5],
+      ['WALT OKONSKI', 0.5, 0.16, 6],
+      ['DETROIT PISTONS', 0.5, 0.24, 4],
+      ['1989 81 1204 14.9', 0.5, 0.5, 3.5],
+      ['1990 78 1377 17.7', 0.5, 0.56, 3.5],
+    ],
+    notice,
+  );
+  const back = await readCardSide(photo, detection, 'back');
+  expect(
+    identifyCard(createSideReading([]), back).identification,
+  ).toMatchObject({
+    category: 'basketball',
+    subjectName: 'Walt Okonski',
+    cardNumber: '214',
+    year: 1991,
+    manufacturer: 'Fleer',
   });
 });
 

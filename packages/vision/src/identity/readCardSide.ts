@@ -24,6 +24,7 @@ function createReading({
       (first, second) => second.confidence - first.confidence,
     ),
     labelLines: [],
+    isPokemonBack: false,
     magicFrame: null,
   };
 }
@@ -38,7 +39,10 @@ export async function readCardSide(
   const pokemonBackTurns =
     side === 'back' ? findPokemonBackTurns(initialReader) : null;
   if (pokemonBackTurns !== null) {
-    return createReading(initialReader.createRotatedReader(pokemonBackTurns));
+    return {
+      ...createReading(initialReader.createRotatedReader(pokemonBackTurns)),
+      isPokemonBack: true,
+    };
   }
   const reader = await findUprightReader(initialReader, side);
   if (side === 'back') {

@@ -12,7 +12,7 @@ import {
 } from '@mintgauge/vision';
 import type {Queryable} from '../../database/pool';
 import {mapCatalogCard} from '../catalog.mapper';
-import {findCards, findPasscodes} from '../catalog.repository';
+import {findCards, findNamesByKeys, findPasscodes} from '../catalog.repository';
 import type {CatalogCard} from '../CatalogEntry';
 import {findCandidateNames} from './findCandidateNames';
 import {scoreName, scorePrinting} from './scoreGameCard';
@@ -37,6 +37,8 @@ const TIE_SCORE_DIFFERENCE = 1;
 const MAX_GUESSED_TIE_COUNT = 2;
 const MAX_CONFIDENCE = 0.99;
 const PASSCODE_LENGTH = 8;
+// Many shorter card names are also headings on sports cards.
+const MIN_DISTINCTIVE_TITLE_LENGTH = 10;
 
 /** Returns the passcodes that differ from `reading` by one misread or dropped digit. */
 function listPasscodeNeighbors(reading: string): string[] {
@@ -130,6 +132,18 @@ function computeNameProbability(
   );
 }
 
+/** Catalogs give a card's current name, while an early printing and its sellers may abbreviate a word to its initial. */
+function isAbbreviation(printedName: string, catalogName: string): boolean {
+  const printedWords = printedName.split(' ');
+  const catalogWords = catalogName.split(' ');
+  return (
+    printedWords.length === catalogWords.length &&
+    catalogWords.every((word, index) =>
+      [word, `${word[0]}.`].includes(printedWords[index]),
+    )
+  );
+}
+
 function createIdentity(
   card: CatalogCard,
   {identification, fields}: CardReading,
@@ -144,6 +158,9 @@ function createIdentity(
   );
   return {
     ...identity,
+    subjectName: isAbbreviation(identification.subjectName, card.subjectName)
+      ? identification.subjectName
+      : card.subjectName,
     // A promotional series runs for years and is listed under its first.
     year: /promo/i.test(card.setName ?? '')
       ? fields.year
@@ -179,7 +196,7 @@ function mergeIdentities(
 export async function resolveGameCard(
   database: Queryable,
   reading: CardReading,
-): Promise<Identification> {
+): Promise<Identification | null> {
   const {identification} = reading;
   const scoredCards = await findScoredCards(database, reading);
   const unlistedScore =
@@ -187,7 +204,7 @@ export async function resolveGameCard(
     UNLISTED_SCORE_PER_CONFIDENCE * identification.confidence;
   const best = scoredCards.at(0);
   if (best === undefined || best.totalScore <= unlistedScore) {
-    return identification;
+    return null;
   }
   const probability = computeNameProbability(scoredCards, unlistedScore);
   // When the catalog agrees with the printed name, that name is wrong only if both are.
@@ -219,4 +236,34 @@ export async function resolveGameCard(
     confidence,
     candidates: ties.length > 1 ? ties.slice(0, MAX_CANDIDATE_COUNT) : [],
   };
+}
+
+/** Finds the game of a card whose wording does not tell it, by an exact match of its title. */
+export async function resolveUnclassifiedCard(
+  database: Queryable,
+  reading: CardReading,
+): Promise<Identification | null> {
+  const fields = reading.alternativeGameFields;
+  const titleKey = createTextKey(fields?.names.at(0)?.text ?? '');
+  if (fields === null || titleKey.length < MIN_DISTINCTIVE_TITLE_LENGTH) {
+    return null;
+  }
+  const {identification} = reading;
+  const isNamedOtherwise =
+    identification.confidence > fields.names[0].confidence &&
+    createTextKey(identification.subjectName) !== titleKey;
+  const [name] = isNamedOtherwise
+    ? []
+    : await findNamesByKeys(database, ['mtg', 'pokemon', 'yugioh'], [titleKey]);
+  return name === undefined
+    ? null
+    : resolveGameCard(database, {
+        ...reading,
+        fields,
+        identification: {
+          ...identification,
+          category: name.category,
+          setName: null,
+        },
+      });
 }

@@ -167,6 +167,21 @@ describe('game cards', () => {
     },
   );
 
+  test('finds the game of a card of which only the title is legible', async () => {
+    expect(await resolveSides([['Reed Warden', 0.3, 0.07, 4.5]])).toMatchObject(
+      {category: 'mtg', setName: 'Expansion 2'},
+    );
+  });
+
+  test('keeps a printed abbreviation of the catalog name', async () => {
+    expect(
+      await resolveSides([
+        ['G. SENTINEL', 0.3, 0.08, 5],
+        ['ZQXW-EN012', 0.83, 0.73],
+      ]),
+    ).toMatchObject({subjectName: 'G. Sentinel', setName: 'Salt Gate'});
+  });
+
   test('does not match a card to another game with the same name', async () => {
     expect(
       await resolveSides([
@@ -212,6 +227,12 @@ describe('sports cards', () => {
         ['RATED ROOKIE', 0.2, 0.7],
       ]),
     ).toMatchObject({category: 'football', year: 2024});
+  });
+
+  test('names the only player with a printed surname', async () => {
+    expect(await resolveSides([['SAARELA, BOSTON', 0.5, 0.94]])).toMatchObject({
+      subjectName: 'Timo Saarela',
+    });
   });
 
   test('completes year and set from the number on the back', async () => {

@@ -242,11 +242,11 @@ function findExclusiveLicensee(
 export async function resolveSportsCard(
   database: Queryable,
   reading: CardReading,
-): Promise<Identification> {
+): Promise<Identification | null> {
   const {identification, fields} = reading;
   const match = await findPlayer(database, reading);
   if (match === undefined) {
-    return identification;
+    return null;
   }
   const {player, subjectName, odds} = match;
   const isReadExactly = fields.names.some(

@@ -27,7 +27,7 @@ export function cleanTitle(text: string): string {
 
 /** Estimates the probability that every character of `line` is right from their mean confidence. */
 export function estimateExactProbability(line: CardLine): number {
-  return clamp(0.9 - 7 * (0.99 - line.confidence), 0.1, 0.9);
+  return clamp(0.95 - 5.5 * (0.99 - line.confidence), 0.1, 0.95);
 }
 
 function scoreTitle(line: CardLine): number {
