@@ -96,7 +96,6 @@ export async function renderTextCard(
     detection: {
       outline: {corners, ...CARD_SIZE},
       confidence: 1,
-      holder: 'none',
     },
   };
 }

@@ -79,11 +79,7 @@ test('reads a slab label from the photo above the card', async () => {
     ['EX-MT 6', 0.87, -0.28, 4.2],
     ['40718265', 0.86, -0.2, 4.2],
   ]);
-  const reading = await readCardSide(
-    photo,
-    {...detection, holder: 'slab'},
-    'front',
-  );
+  const reading = await readCardSide(photo, detection, 'front');
   expect(identifyCard(reading, null).identification).toMatchObject({
     subjectName: 'Walt Okonski',
     year: 1961,

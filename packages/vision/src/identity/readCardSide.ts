@@ -32,7 +32,7 @@ function createReading({
 /** Finds the upright direction of one side of a card and reads the text that can identify it. */
 export async function readCardSide(
   photo: RasterImage,
-  {outline, holder}: CardDetection,
+  {outline}: CardDetection,
   side: CardSide,
 ): Promise<SideReading> {
   const initialReader = new SideReader(photo, outline);
@@ -52,8 +52,7 @@ export async function readCardSide(
   await readFront(reader);
   return {
     ...createReading(reader),
-    // A slab is sometimes taken for a toploader.
-    labelLines: holder === 'none' ? [] : await readSlabLabel(photo, outline),
+    labelLines: await readSlabLabel(photo, outline),
     magicFrame:
       classifyCard(reader.lines).category === 'mtg'
         ? inspectMagicFrame(reader)

@@ -7,16 +7,19 @@ import {
 } from '../../geometry';
 import type {CardOutline, RasterImage} from '../../image';
 import {isVerticalBox} from '../../ocr';
-import type {CardLine} from '../SideReading';
+import {type CardLine, joinLines} from '../SideReading';
 import {SideReader, type Zone} from './SideReader';
 
 // Every grader's case is about 82 × 135 mm, with the label at one end and the card centred in the rest.
 const LABEL_HALF_WIDTH_MM = 42;
 const LABEL_FAR_EDGE_MM = 102;
 const LABEL_CENTER_MM = 62;
+const SURVEY_DETECTION = {pixelsPerUnit: 3.5};
 const LABEL_DETECTION = {pixelsPerUnit: 6.5};
 const MIN_LABEL_BOX_COUNT = 3;
 const MAX_LABEL_BOX_COUNT = 18;
+const MAX_CERTIFICATE_ELONGATION = 7;
+const LABEL_MARK_PATTERN = /\d{6}|MINT|GEM|\b(?:NM|PSA|SGC|CGC|TAG|BECKETT)\b/i;
 
 function getLabelZone({widthMm, heightMm}: CardOutline): Zone {
   return {
@@ -34,6 +37,33 @@ function locateLabel(outline: CardOutline): Point {
   });
 }
 
+/** Reads the label above the reader's card and returns true, or returns false as soon as there appears to be none. */
+async function readLabelZone(reader: SideReader): Promise<boolean> {
+  const zone = getLabelZone(reader.outline);
+  if (
+    (await reader.detectBoxes(zone, SURVEY_DETECTION)).length <
+    MIN_LABEL_BOX_COUNT
+  ) {
+    return false;
+  }
+  const boxes = (await reader.detectBoxes(zone, LABEL_DETECTION))
+    .filter(box => !isVerticalBox(box))
+    .sort((first, second) => second.thickness - first.thickness)
+    .slice(0, MAX_LABEL_BOX_COUNT);
+  for (const box of boxes.filter(
+    ({length, thickness}) => length < MAX_CERTIFICATE_ELONGATION * thickness,
+  )) {
+    await reader.readBoxCarefully(box, /\d{5}/);
+  }
+  if (!LABEL_MARK_PATTERN.test(joinLines(reader.lines))) {
+    return false;
+  }
+  for (const box of boxes) {
+    await reader.readBox(box);
+  }
+  return true;
+}
+
 /** Reads the text beyond a short edge of the card, trying the edge nearer the photo's top first. */
 export async function readSlabLabel(
   photo: RasterImage,
@@ -48,14 +78,7 @@ export async function readSlabLabel(
     .sort((first, second) => first.y - second.y);
   for (const {outline} of placements) {
     const reader = new SideReader(photo, outline);
-    const boxes = (
-      await reader.detectBoxes(getLabelZone(outline), LABEL_DETECTION)
-    ).filter(box => !isVerticalBox(box));
-    if (boxes.length >= MIN_LABEL_BOX_COUNT) {
-      boxes.sort((first, second) => second.thickness - first.thickness);
-      for (const box of boxes.slice(0, MAX_LABEL_BOX_COUNT)) {
-        await reader.readBox(box);
-      }
+    if (await readLabelZone(reader)) {
       return reader.lines;
     }
   }
