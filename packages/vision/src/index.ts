@@ -1,5 +1,4 @@
 export * from './identity';
-export {PhotoDecodeError} from './image';
 export {
   analyzeSide,
   type SideRequest,
