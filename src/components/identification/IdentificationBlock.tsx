@@ -3,7 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Divider} from 'react-native-paper';
-import {useThumbnailUri} from '../../hooks/useImageUri';
+import {useImageUri} from '../../hooks/useImageUri';
 import {FIXED_COLORS, RADII, SPACING} from '../../theme';
 import {EstimatedValue} from '../pricing/EstimatedValue';
 import {
@@ -24,7 +24,7 @@ function ZoomableThumbnail({card}: {card: Card}): ReactElement {
   const navigation = useNavigation();
   const thumbnail = (
     <CardThumbnail
-      uri={useThumbnailUri(card.thumbnailImageId)}
+      uri={useImageUri(card.thumbnailImageId)}
       width={IMAGE_WIDTH}
     />
   );
