@@ -46,6 +46,29 @@ export class MemorySqlite implements Sqlite {
     };
   }
 
+  /** Returns the bytes of the database's file. */
+  async exportDatabase(name: string): Promise<Uint8Array> {
+    const {capi} = await sqliteModule;
+    return capi.sqlite3_js_db_export(this.databases.get(name)!);
+  }
+
+  async importDatabase(name: string, bytes: Uint8Array): Promise<void> {
+    const {oo1, capi, wasm} = await sqliteModule;
+    const database = new oo1.DB(':memory:');
+    database.checkRc(
+      capi.sqlite3_deserialize(
+        database,
+        'main',
+        wasm.allocFromTypedArray(new Uint8Array(bytes)),
+        bytes.length,
+        bytes.length,
+        capi.SQLITE_DESERIALIZE_FREEONCLOSE +
+          capi.SQLITE_DESERIALIZE_RESIZEABLE,
+      ),
+    );
+    this.databases.set(name, database);
+  }
+
   async deleteDatabase(name: string): Promise<void> {
     this.databases.get(name)?.close();
     this.databases.delete(name);
