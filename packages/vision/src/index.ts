@@ -1,4 +1,5 @@
 export * from './identity';
+export {PhotoDecodeError} from './image';
 export {
   analyzeSide,
   type SideRequest,

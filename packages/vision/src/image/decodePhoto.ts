@@ -6,6 +6,11 @@ import {renderSharpPipeline} from './sharpConversion';
 /** Keeps 24 MP phone photos whole. Larger ones are halved, which JPEG does during decoding, and still exceed 6 MP. */
 const MAX_DECODED_PIXELS = 26_000_000;
 
+/** The file is not an image, is corrupt, or holds more than MAX_PHOTO_PIXELS. */
+export class PhotoDecodeError extends Error {
+  override name = 'PhotoDecodeError';
+}
+
 /** sharp reads a HEIC header but has no HEVC decoder. libheif applies the container's rotation itself. */
 async function decodeHeic(bytes: Uint8Array): Promise<Sharp> {
   const {default: decode} = await import('heic-decode');
@@ -13,11 +18,7 @@ async function decodeHeic(bytes: Uint8Array): Promise<Sharp> {
   return sharp(data, {raw: {width, height, channels: 4}});
 }
 
-/**
- * Decodes a JPEG, PNG, WebP or HEIC file to upright 8-bit sRGB. Transparent pixels become white.
- * Rejects when `bytes` is not an image or holds more than MAX_PHOTO_PIXELS.
- */
-export async function decodePhoto(bytes: Uint8Array): Promise<RasterImage> {
+async function decodeFile(bytes: Uint8Array): Promise<RasterImage> {
   // Some phones write JPEG files that raise decoder warnings and still hold a complete image.
   const file = sharp(bytes, {
     autoOrient: true,
@@ -36,4 +37,11 @@ export async function decodePhoto(bytes: Uint8Array): Promise<RasterImage> {
   return renderSharpPipeline(
     pipeline.flatten({background: 'white'}).toColourspace('srgb'),
   );
+}
+
+/** Decodes a JPEG, PNG, WebP or HEIC file to upright 8-bit sRGB, or throws `PhotoDecodeError`. Transparent pixels become white. */
+export function decodePhoto(bytes: Uint8Array): Promise<RasterImage> {
+  return decodeFile(bytes).catch((cause: Error) => {
+    throw new PhotoDecodeError(cause.message, {cause});
+  });
 }
