@@ -1,6 +1,7 @@
 import type {Page} from '@playwright/test';
 import {buildListings} from '../support/factories';
 import {
+  acceptCrop,
   expect,
   getButton,
   getHeading,
@@ -118,4 +119,24 @@ test('shows the credits that picked pairs need, and identifies those left withou
   await getDialogButton(page, 'Discard').click();
   await expect(getHeading(page, 'Ready to scan')).toBeVisible();
   expect((await server.pool.query('SELECT FROM cards')).rowCount).toBe(0);
+});
+
+test("adding a card's back reuses its stored front and completes its identity", async ({
+  page,
+  server,
+}) => {
+  await startBatch(page, 'Identify from fronts');
+  await enqueueIdentification(server, 'baseball', {year: null});
+  await pickSample(page, 'Mateo Calloway, front');
+  await getButton(page, 'Review').click();
+  await getButton(page, /Michael Jordan/).click();
+
+  await getButton(page, 'Add the back').click();
+  await expect(getHeading(page, 'Back of card')).toBeVisible();
+  await pickSample(page, 'Mateo Calloway, back');
+  await acceptCrop(page, 'back');
+
+  await expect(getVisibleText(page, /^1986$/)).toBeVisible();
+  expect(server.analyzer.requests[1].back).not.toBeNull();
+  expect((await server.pool.query('SELECT FROM cards')).rowCount).toBe(1);
 });

@@ -1,3 +1,4 @@
+import {noop} from 'es-toolkit';
 import {createStore} from 'zustand/vanilla';
 import type {FileSystem, SqliteDatabase, StoragePath} from '../../platform';
 import type {Migration} from '../database/openMigratedDatabase';
@@ -42,6 +43,7 @@ function getPhotoDirectory(jobId: string): StoragePath {
 export class JobStore {
   /** Oldest first. */
   readonly jobsStore = createStore<readonly PendingJob[]>(() => []);
+  private latestDeletion = Promise.resolve();
 
   constructor(
     private readonly database: SqliteDatabase,
@@ -134,8 +136,12 @@ export class JobStore {
     await Promise.all(jobIds.map(jobId => this.deletePhotos(jobId)));
   }
 
+  /** Deletions run one at a time, because two concurrent deletions of one directory fail. */
   deletePhotos(jobId: string): Promise<void> {
-    return this.fileSystem.deletePath(getPhotoDirectory(jobId));
+    this.latestDeletion = this.latestDeletion
+      .catch(noop)
+      .then(() => this.fileSystem.deletePath(getPhotoDirectory(jobId)));
+    return this.latestDeletion;
   }
 
   private publishJobs(jobs: readonly PendingJob[]): void {
