@@ -74,6 +74,7 @@ const LAYOUT_PATTERNS: [Category, RegExp, number][] = [
     2,
   ],
   ['mtg', /^\W*[A-Z0-9]{3} ?[^\w\s] ?(EN|FR|DE|IT|SP|PT|JP)(?!\w\d)/m, 2],
+  ['mtg', /lus\. ?@/, 2],
   ['mtg', /[+-]\d\/[+-]\d/, 2],
   ['yugioh', /ATK ?\/ ?\d+|DEF ?\/ ?\d+/, 2],
   ['yugioh', /\w{3}-(EN|FR|DE|IT|SP|PT|JP|KR)\w\d\d/, STRONG_SCORE],

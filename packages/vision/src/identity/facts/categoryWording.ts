@@ -23,7 +23,7 @@ export const CATEGORY_WORDING: CategoryWording[] = [
       Until end of turn, Equipped creature, Ephemere, Hexerei, Spontanzauber, Stregoneria, Istantaneo, Encantamiento`,
     weak: `Of the Coast, Creature, Instant, Artifact, Interrupt, Mana, Flying, Trample, Upkeep, Untap, Tapped
       Battlefield, Vigilance, Lifelink, Deathtouch, First strike, Haste, Exile, Sacrifice, Toughness, Blocked
-      Illus, Kreatur, Criatura, Rituel`,
+      End of turn, Illus, Kreatur, Criatura, Rituel`,
   },
   {
     category: 'yugioh',

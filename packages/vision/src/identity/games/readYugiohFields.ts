@@ -24,6 +24,8 @@ export interface YugiohNumber {
 const NUMBER_PATTERN = new RegExp(
   `([A-Z0-9]{2,4}) ?- ?(${[...YUGIOH_REGION_LANGUAGES.keys()].join('|')})([A-Z\\d][\\dOISB]{2})(?![A-Za-z\\d])`,
 );
+const DROPPED_HYPHEN_PATTERN =
+  /^[A-Z0-9]{3,4}(?= ?(?:EN|FR|DE|IT|SP|PT|JP)\w\d\d$)|^[A-Z]{3}(?= ?[A-Z]?\d{3}$)/;
 const FIRST_EDITION_PATTERN =
   /(?:^|[\d\s])[1Il]? ?(?:st|t|[eè]?re|er|a|\.|ª)? ?(?:[EÉ]dition|Auflage|Edizione|Edici[oó]n|Edi[cç][aã]o)/m;
 // Earlier sets reached Europe years after their English release.
@@ -59,7 +61,9 @@ export function readYugiohFields(front: SideReading): CardFields {
     line => line.centerY > MIN_NUMBER_CENTER_Y,
   );
   const numbers = lowerLines
-    .map(line => parseYugiohNumber(line.text))
+    .map(line =>
+      parseYugiohNumber(line.text.replace(DROPPED_HYPHEN_PATTERN, '$&-')),
+    )
     .filter(number => number !== null)
     .map(number => {
       const aliasedCode = YUGIOH_SET_CODE_ALIASES.get(number.setCode);

@@ -24,7 +24,8 @@ const PIXEL_LIMIT = 230_000;
 // The product line is named before these words, and what follows is boilerplate.
 const NOTICE_END_PATTERN = /ARE ?(?:REG|TRADE|$)|[I ]S ?A ?R?EG/;
 const STARTS_WITH_YEAR_PATTERN = /^.{0,10}\d\d/;
-const LEAGUE_NOTICE_PATTERN = /a[ji]or ?Le|Baseball ?t?r|and ?copyr/;
+// A maker's notice has capitals, a year or its name. The leagues' and hologram notices are plain sentences.
+const MAKER_NOTICE_PATTERN = /[A-Z]{4}|\d\d|Topps|Company/;
 
 export function hasCopyrightYear(reader: SideReader): boolean {
   return findLatestYear(reader.lines.filter(isLegalLine)) !== null;
@@ -111,14 +112,18 @@ export async function readLegalLines(
       truncateTextBox(box, SAMPLE_ELONGATION),
       CONDENSED_RECOGNITION,
     );
-    if (isLegalLine(sample) && !LEAGUE_NOTICE_PATTERN.test(sample.text)) {
-      const text = NOTICE_END_PATTERN.test(sample.text)
+    if (isLegalLine(sample) && MAKER_NOTICE_PATTERN.test(sample.text)) {
+      const isSufficient =
+        NOTICE_END_PATTERN.test(sample.text) ||
+        reader.spentPixelCount > PIXEL_LIMIT;
+      const text = isSufficient
         ? sample.text
         : await readRemainder(reader, box, boxes, sample.text);
       if (
-        reader.spentPixelCount > PIXEL_LIMIT ||
-        ((NOTICE_END_PATTERN.test(text) || /PANINI ?-/.test(text)) &&
-          hasCopyrightYear(reader))
+        (isSufficient ||
+          NOTICE_END_PATTERN.test(text) ||
+          /PANINI ?-/.test(text)) &&
+        hasCopyrightYear(reader)
       ) {
         return;
       }

@@ -12,7 +12,7 @@ import {SideReader, type Zone} from './SideReader';
 
 // Every grader's case is about 82 × 135 mm, with the label at one end and the card centred in the rest.
 const LABEL_HALF_WIDTH_MM = 42;
-const LABEL_FAR_EDGE_MM = 102;
+const LABEL_FAR_EDGE_MM = 92;
 const LABEL_CENTER_MM = 62;
 const SURVEY_DETECTION = {pixelsPerUnit: 3.5};
 const LABEL_DETECTION = {pixelsPerUnit: 6.5};

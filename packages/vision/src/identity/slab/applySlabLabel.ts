@@ -34,7 +34,7 @@ const RELEASE_ABBREVIATIONS = new Map(
 );
 // Graders add the finish or rarity to a game card's name: "FA/PIKACHU", "CHARIZARD-HOLO", "COUNTERSPELL U :B:".
 const GAME_NAME_EXTRAS_PATTERN =
-  /^F\.?A\.? ?\/|[- ](?:REV\.? ?|REVERSE )?(?:HOLO|FOIL).*|(?: :?(?:[CURMWBKGA]|[US]R|SCR|UER|UTR):?)+$/g;
+  /^F\.?A\.? ?\/|[- ](?:REV\.? ?|REVERSE )?(?:HOLO|FOIL).*|(?: :?(?:[CURMWBKGA]|[US]R|SCR|UER|ERR|UTR):?)+$/g;
 
 function createLabelName(
   nameLine: CardLine,
