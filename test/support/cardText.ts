@@ -1,8 +1,13 @@
+import type {Identification} from '@mintgauge/core';
 import sharp from 'sharp';
 import {drawText, registerFonts} from '../../dev/samples/card/text';
 import type {CardDetection} from '../../packages/vision/src/detection';
 import {getRectangleCorners} from '../../packages/vision/src/geometry';
-import type {CardLine, SideReading} from '../../packages/vision/src/identity';
+import {
+  type CardLine,
+  identifyCard,
+  type SideReading,
+} from '../../packages/vision/src/identity';
 import {
   type RasterImage,
   renderSharpPipeline,
@@ -56,6 +61,13 @@ export function createSideReading(
     magicFrame: null,
     ...overrides,
   };
+}
+
+export function identifyFront(
+  specs: LineSpec[],
+  overrides: Partial<SideReading> = {},
+): Identification {
+  return identifyCard(createSideReading(specs, overrides), null).identification;
 }
 
 /** Renders a dark card with these lines. `artwork` is SVG in millimetres; a negative `centerY` lies above the card. */

@@ -8,6 +8,7 @@ import {
   createCodeKey,
   createNumberKey,
   createTextKey,
+  MAGIC_LIST_SET_NAME,
   parseSetSize,
 } from '@mintgauge/vision';
 import type {Queryable} from '../../database/pool';
@@ -166,7 +167,12 @@ function createIdentity(
       ? fields.year
       : (card.year ?? fields.year),
     manufacturer: card.manufacturer ?? identification.manufacturer,
-    cardNumber: printedNumber ?? identity.cardNumber,
+    // The catalog prefixes a number in The List with its original set's code, which the printed number lacks.
+    cardNumber:
+      printedNumber ??
+      (card.setName === MAGIC_LIST_SET_NAME && fields.cardNumbers.length > 0
+        ? card.numberKey
+        : identity.cardNumber),
     variant: identification.variant,
     language: identification.language ?? identity.language,
   };

@@ -4,16 +4,17 @@ import type {CardLine, SideReading} from '../SideReading';
 import {formatTitle} from '../text/formatName';
 import {selectDistinctNames} from '../text/printedFields';
 
-export const HEADER_RANGE: [number, number] = [0, 0.15];
+const HEADER_RANGE: [number, number] = [0, 0.15];
 export const FOOTER_TOP = 0.88;
 const MAX_TITLE_CENTER_X = 0.7;
+const COMPARABLE_CONFIDENCE_MARGIN = 0.05;
 const MAX_TITLE_LENGTH = 50;
 const MIN_TITLE_HEIGHT_MM = 2.6;
 const FULL_TITLE_HEIGHT_MM = 4.5;
 const FULL_TITLE_LENGTH_MM = 45;
 
 /** Drops what OCR makes of the cost symbols and icons on either side of a title. */
-export function cleanTitle(text: string): string {
+function cleanTitle(text: string): string {
   return text
     .replace(/[^ -~À-ū’]/g, '')
     .replace(/^[^\p{L}\d"]+|(?<=[\p{L}!?"])(?:\s*[^\p{L}!?"\s])*\s*$/gu, '')
@@ -43,6 +44,18 @@ function scoreTitle(line: CardLine): number {
   );
 }
 
+/** Tests whether `line` ends in the middle of a word that `other`, a reading about as good, has in full. */
+function isCutOff(line: CardLine, other: CardLine): boolean {
+  const [text, otherText] = [line, other].map(reading =>
+    cleanTitle(reading.text),
+  );
+  return (
+    otherText.toLowerCase().startsWith(text.toLowerCase()) &&
+    /^\p{Ll}{2}/u.test(otherText.slice(text.length)) &&
+    other.confidence > line.confidence - COMPARABLE_CONFIDENCE_MARGIN
+  );
+}
+
 /** Returns the lines within a vertical range that can be a game card's name, most prominent first. */
 export function findTitleLines(
   lines: CardLine[],
@@ -56,6 +69,7 @@ export function findTitleLines(
         line.centerX < MAX_TITLE_CENTER_X &&
         line.heightMm >= MIN_TITLE_HEIGHT_MM &&
         !line.isVertical &&
+        !lines.some(other => isCutOff(line, other)) &&
         line.text.length <= MAX_TITLE_LENGTH &&
         /[A-Za-z]{3}/.test(line.text),
     )

@@ -71,7 +71,7 @@ function isGameCard({category, scores}: Classification): boolean {
   return !isSportsCategory(category) && scores[category] >= STRONG_SCORE;
 }
 
-/** Reads the header, then the largest lines, until the card is known to be a game card. */
+/** Reads the largest lines until the card is known to be a game card. */
 async function surveyCard(reader: SideReader, boxes: TextBox[]): Promise<void> {
   const bodyBoxes = boxes
     .filter(box => !reader.isInZone(box, FOOTER_LINE_ZONE))

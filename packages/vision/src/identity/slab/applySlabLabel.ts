@@ -154,5 +154,8 @@ export function applySlabLabel(
     ...(category in SETS_BY_CATEGORY
       ? readGameRelease(fields, label, category)
       : readSportsRelease(fields, label)),
+    // A game's set can share its name with a sports product line.
+    ...(category === 'other_tcg' &&
+      fields.manufacturer !== null && {manufacturer: fields.manufacturer}),
   };
 }

@@ -44,6 +44,7 @@ const MAX_SCORED_HEIGHT_MM = 6;
 const MIN_NAME_SCORE = -2;
 const MAX_NAME_WORD_COUNT = 4;
 const MIN_SPACED_LETTER_COUNT = 3;
+const MAX_MEAN_FRAGMENT_LENGTH = 2.4;
 const MIN_FUZZY_KEY_LENGTH = 8;
 const MAX_CONFIDENCE = 0.98;
 const MIN_ATHLETE_SIMILARITY = 0.8;
@@ -128,13 +129,18 @@ function splitGivenName(word: string): string[] {
 function joinSpacedLetters(fragments: string[]): string[] {
   const text = fragments.join('');
   if (
-    fragments.filter(fragment => /^\p{Lu}$/u.test(fragment)).length >=
+    fragments.filter(fragment => /^\p{Lu}{1,2}$/u.test(fragment)).length >=
     MIN_SPACED_LETTER_COUNT
   ) {
     const athlete = ATHLETE_KEYS.find(
       ({key}) => key.length >= MIN_FUZZY_KEY_LENGTH && text.includes(key),
     )?.athlete;
-    return athlete?.name.split(' ') ?? splitGivenName(text);
+    const isSpacedThroughout =
+      text.length < MAX_MEAN_FRAGMENT_LENGTH * fragments.length;
+    return (
+      athlete?.name.split(' ') ??
+      (isSpacedThroughout ? splitGivenName(text) : fragments)
+    );
   }
   const [initial, remainder, ...otherWords] = fragments;
   return initial.length === 1 && GIVEN_NAME_KEYS.has(initial + remainder)

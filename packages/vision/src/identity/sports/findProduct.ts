@@ -27,6 +27,8 @@ interface ProductText {
   allText: Phrase;
 }
 
+// Before this year, names such as Select and Hoops belonged to other makers.
+const FIRST_PANINI_AMERICA_YEAR = 2009;
 const MAX_LOGO_WORD_COUNT = 3;
 const MIN_LOGO_SIMILARITY = 0.75;
 const MIN_FUZZY_LOGO_LENGTH = 5;
@@ -136,6 +138,7 @@ function getBrandRank(product: ProductLine): number {
 function findProductLine(
   text: ProductText,
   brands: Brand[],
+  year: number | null,
 ): ProductLine | undefined {
   const brandNames = brands.flatMap(brand => [
     brand.name,
@@ -143,8 +146,11 @@ function findProductLine(
       other => other.name,
     ),
   ]);
-  return PRODUCT_LINES.filter(
-    product => brands.length === 0 || brandNames.includes(product.brandName),
+  return PRODUCT_LINES.filter(product =>
+    brands.length === 0
+      ? product.brandName !== 'Panini' ||
+        (year ?? Infinity) >= FIRST_PANINI_AMERICA_YEAR
+      : brandNames.includes(product.brandName),
   )
     .map(product => ({product, score: scoreMention(product.phrase, text)}))
     .filter(({score}) => score > 0)
@@ -177,7 +183,7 @@ function describeProduct(
   year: number | null,
 ): Product | null {
   const brands = findBrands(text);
-  const productLine = findProductLine(text, brands);
+  const productLine = findProductLine(text, brands, year);
   const brand =
     BRANDS.find(({name}) => name === productLine?.brandName) ?? brands.at(0);
   if (brand === undefined) {
