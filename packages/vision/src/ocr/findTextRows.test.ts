@@ -5,7 +5,7 @@ import {findTextRows} from './findTextRows';
 import {recognizeText} from './recognizeText';
 
 const {photo, detection} = await renderTextCard([
-  ['HARBOR LANTERN', 0.6, 0.9, 3],
+  ['Harbor Lantern', 0.6, 0.9, 3],
 ]);
 const plane = {
   photo,
@@ -23,7 +23,7 @@ test('returns a box from which the line can be read', async () => {
   const [box] = findTextRows(plane, STRIP, 12);
   expect(
     (await recognizeText(plane, box, {inputHeight: 32, stretch: 1.3})).text,
-  ).toBe('HARBOR LANTERN');
+  ).toBe('Harbor Lantern');
 });
 
 test('returns nothing for a plain region', () => {

@@ -95,7 +95,13 @@ function scoreMention(
   {logos, legalText, allText}: ProductText,
 ): number {
   const phrase = createPhrase(name);
-  if (containsPhrase(legalText, phrase)) {
+  // Fine print loses its spaces, as in "THETOPPSCOMPANY".
+  if (
+    containsPhrase(legalText, phrase) ||
+    (!GENERIC_PRODUCT_WORDS.has(name) &&
+      phrase.key.length >= MIN_FUZZY_LOGO_LENGTH &&
+      legalText.key.includes(phrase.key))
+  ) {
     return EVIDENCE_SCORES.legalText;
   }
   if (logos.some(logo => containsPhrase(logo, phrase))) {
