@@ -7,7 +7,7 @@ export interface PixelSize {
 export interface Photo {
   uri: string;
   mimeType: string;
-  /** Null when the device cannot decode the format, such as HEIC in a browser. */
+  /** Null for a native camera photo, and when the device cannot decode the format, such as HEIC in a browser. */
   pixelSize: PixelSize | null;
   /** Null when the source does not report it. */
   sizeBytes: number | null;

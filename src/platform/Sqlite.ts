@@ -13,7 +13,10 @@ export interface SqlStatement {
  * Calls run in call order. SQL must suit SQLite 3.9 (Android 7): no upsert clause, window function or JSON function.
  */
 export interface SqliteDatabase {
-  /** Android binds these parameters as text, and null as "". Compare them with columns, or CAST them. */
+  /**
+   * Android binds these parameters as text, and null as "": compare them with columns, or CAST them. iOS may bind "" as
+   * null. A row must fit Android's 2 MB cursor window.
+   */
   queryRows<Row>(sql: string, parameters?: readonly SqlValue[]): Promise<Row[]>;
   /** Runs the statements in one transaction and one call to the driver. A failure rolls all of them back. */
   executeBatch(statements: readonly SqlStatement[]): Promise<void>;

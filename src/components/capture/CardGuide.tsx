@@ -1,16 +1,15 @@
 import {type ReactElement, useState} from 'react';
 import {type LayoutRectangle, StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
+import {getGuideWidth} from '../../platform/cameraGeometry';
 import {CARD_ASPECT_RATIO, FIXED_COLORS} from '../../theme';
 
-/** The guide's share of the view. The rest is the margin that edge grading needs around the card. */
-const GUIDE_FRACTION = 0.76;
 /** A card's 3 mm corner radius over its 63.5 mm width. */
 const CORNER_RADIUS_FRACTION = 0.047;
 const BRACKET_LENGTH = 26;
 
 function GuideOutline({width, height}: LayoutRectangle): ReactElement {
-  const guideWidth = GUIDE_FRACTION * Math.min(width, height * CARD_ASPECT_RATIO);
+  const guideWidth = getGuideWidth({width, height});
   const guideHeight = guideWidth / CARD_ASPECT_RATIO;
   const radius = guideWidth * CORNER_RADIUS_FRACTION;
   const left = (width - guideWidth) / 2;

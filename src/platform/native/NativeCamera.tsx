@@ -1,21 +1,30 @@
+import {noop} from 'es-toolkit';
 import {
   type ReactElement,
   useEffect,
   useImperativeHandle,
+  useRef,
   useState,
 } from 'react';
-import {Image, StyleSheet} from 'react-native';
+import {Platform, StyleSheet, useWindowDimensions} from 'react-native';
 import {
   Camera,
+  type CameraRef,
   CommonResolutions,
   useCameraDevice,
   usePhotoOutput,
 } from 'react-native-vision-camera';
 import type {CameraProps, CameraStatus} from '../Camera';
-import {PHOTO_JPEG_QUALITY} from '../Photo';
+import {computeGuideZoom} from '../cameraGeometry';
+import {PHOTO_JPEG_QUALITY, type PixelSize} from '../Photo';
+import {convertPathToUri} from './fileUris';
 
 /** useCameraDevice returns undefined both while it loads and when there is no rear camera. */
 const DEVICE_DISCOVERY_TIMEOUT_MS = 3000;
+/** The library does not report it. Recent iPhone Pro models have the longest, about 200 mm. */
+const MIN_FOCUS_DISTANCE_MM = Platform.OS === 'ios' ? 200 : 150;
+/** Keeps a card that slightly overfills the guide in focus. */
+const FOCUS_DISTANCE_MARGIN = 1.05;
 
 export function NativeCamera({
   ref,
@@ -31,7 +40,24 @@ export function NativeCamera({
     qualityPrioritization: 'quality',
   });
   const [state, setState] = useState<CameraStatus['state']>('starting');
+  const [viewSize, setViewSize] = useState<PixelSize | null>(null);
+  const cameraRef = useRef<CameraRef>(null);
+  const windowSize = useWindowDimensions();
   const hasTorch = device?.hasTorch ?? false;
+  const guideZoom =
+    viewSize &&
+    computeGuideZoom(viewSize, {
+      distanceMm: MIN_FOCUS_DISTANCE_MM * FOCUS_DISTANCE_MARGIN,
+      isLandscape: windowSize.width > windowSize.height,
+    });
+
+  // The `zoom` prop excludes the pinch gesture, and Android resets the zoom whenever the session stops.
+  useEffect(() => {
+    const controller = cameraRef.current?.controller;
+    if (state === 'ready' && controller && guideZoom) {
+      controller.setZoom(Math.min(guideZoom, controller.maxZoom)).catch(noop);
+    }
+  }, [state, guideZoom]);
 
   useEffect(() => {
     onStatusChange(state === 'ready' ? {state, hasTorch} : {state});
@@ -53,11 +79,10 @@ export function NativeCamera({
         {flashMode: 'off'},
         {},
       );
-      const uri = `file://${filePath}`;
       return {
-        uri,
+        uri: convertPathToUri(filePath),
         mimeType: 'image/jpeg',
-        pixelSize: await Image.getSize(uri),
+        pixelSize: null,
         sizeBytes: null,
       };
     },
@@ -79,6 +104,7 @@ export function NativeCamera({
       enableNativeZoomGesture
       resizeMode="cover"
       style={StyleSheet.absoluteFill}
+      onLayout={event => setViewSize(event.nativeEvent.layout)}
       onStarted={() => setState('ready')}
       onStopped={() =>
         setState(current => (current === 'ready' ? 'starting' : current))

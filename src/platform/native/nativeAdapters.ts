@@ -1,5 +1,3 @@
-import {createAsyncStorage} from '@react-native-async-storage/async-storage';
-import NetInfo from '@react-native-community/netinfo';
 import type {Platform} from '../Platform';
 import {NativeCamera} from './NativeCamera';
 import {nativeCropper} from './nativeCropper';
@@ -10,6 +8,8 @@ import {
 } from './nativeDocuments';
 import {nativeFileSystem} from './nativeFileSystem';
 import {nativeImagePicker} from './nativeImagePicker';
+import {nativeKeyValueStorage} from './nativeKeyValueStorage';
+import {nativeNetworkStatus} from './nativeNetworkStatus';
 import {nativePermissions} from './nativePermissions';
 import {nativeSqlite} from './nativeSqlite';
 
@@ -21,14 +21,8 @@ export const nativeAdapters: Omit<Platform, 'apiUrl' | 'billing'> = {
   permissions: nativePermissions,
   fileSystem: nativeFileSystem,
   sqlite: nativeSqlite,
-  keyValueStorage: createAsyncStorage('mintgauge'),
-  networkStatus: {
-    // isConnected is null while the state is unknown; a request then finds out.
-    subscribe: listener =>
-      NetInfo.addEventListener(({isConnected}) =>
-        listener(isConnected !== false),
-      ),
-  },
+  keyValueStorage: nativeKeyValueStorage,
+  networkStatus: nativeNetworkStatus,
   shareSheet: nativeShareSheet,
   pdfRenderer: nativePdfRenderer,
   documentPicker: nativeDocumentPicker,

@@ -1,5 +1,8 @@
+import {moveFile} from '@dr.pogodin/react-native-fs';
 import ImageCropPicker from 'react-native-image-crop-picker';
 import {type Cropper, PHOTO_JPEG_QUALITY} from '../Photo';
+import {convertPathToUri, convertUriToPath} from './fileUris';
+import {createTemporaryPath} from './nativeFileSystem';
 
 export const nativeCropper: Cropper = {
   async cropPhoto(photo, {title, confirmLabel, cancelLabel}) {
@@ -18,9 +21,11 @@ export const nativeCropper: Cropper = {
           cropperChooseText: confirmLabel,
           cropperCancelText: cancelLabel,
         });
+      // iOS returns a path. Android returns a URI in external storage, where the file would stay until uninstallation.
+      const temporaryPath = `${createTemporaryPath()}.jpg`;
+      await moveFile(convertUriToPath(path), temporaryPath);
       return {
-        // iOS returns a path and Android a URI.
-        uri: path.startsWith('/') ? `file://${path}` : path,
+        uri: convertPathToUri(temporaryPath),
         mimeType: mime,
         pixelSize: {width, height},
         sizeBytes: size,

@@ -19,6 +19,7 @@ import {
   type ShareSheet,
 } from '../Documents';
 import {getFileName} from '../FileSystem';
+import {convertPathToUri} from './fileUris';
 import {
   deleteIfPresent,
   getAbsolutePath,
@@ -36,7 +37,7 @@ export const nativeShareSheet: ShareSheet = {
     await mkdir(SHARE_DIRECTORY);
     await copyFile(getAbsolutePath(path), sharedPath);
     await Share.open({
-      url: encodeURI(`file://${sharedPath}`),
+      url: convertPathToUri(sharedPath),
       type: mimeType,
       title,
       subject: title,

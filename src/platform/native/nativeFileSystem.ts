@@ -21,13 +21,19 @@ import {
   StorageFullError,
   type StoragePath,
 } from '../FileSystem';
+import {convertPathToUri, convertUriToPath} from './fileUris';
 
 export function getAbsolutePath(path: StoragePath): string {
   return `${DocumentDirectoryPath}/storage/${path}`;
 }
 
 function getFileUri(path: StoragePath): string {
-  return encodeURI(`file://${getAbsolutePath(path)}`);
+  return convertPathToUri(getAbsolutePath(path));
+}
+
+/** Returns an unused absolute path in a directory that the system purges. */
+export function createTemporaryPath(): string {
+  return `${TemporaryDirectoryPath}/${uuid.v4()}`;
 }
 
 export async function deleteIfPresent(absolutePath: string): Promise<void> {
@@ -53,7 +59,7 @@ async function writeAtomically(
   path: StoragePath,
   writeContents: (temporaryPath: string) => Promise<void>,
 ): Promise<void> {
-  const temporaryPath = `${TemporaryDirectoryPath}/${uuid.v4()}`;
+  const temporaryPath = createTemporaryPath();
   try {
     await writeContents(temporaryPath);
     await moveIntoStorage(temporaryPath, path);
@@ -68,13 +74,7 @@ async function writeAtomically(
 export const nativeFileSystem: FileSystem = {
   copyIntoStorage: (sourceUri, path) =>
     writeAtomically(path, temporaryPath =>
-      // copyFile strips the "file://" scheme without decoding the rest.
-      copyFile(
-        sourceUri.startsWith('file://')
-          ? decodeURIComponent(sourceUri)
-          : sourceUri,
-        temporaryPath,
-      ),
+      copyFile(convertUriToPath(sourceUri), temporaryPath),
     ),
   downloadFile: (url, path) =>
     writeAtomically(path, async toFile => {

@@ -1,0 +1,14 @@
+const FILE_SCHEME = 'file://';
+
+export function convertPathToUri(absolutePath: string): string {
+  return (
+    FILE_SCHEME + absolutePath.split('/').map(encodeURIComponent).join('/')
+  );
+}
+
+/** Returns any other URI, or a path, unchanged. react-native-fs strips the file scheme without decoding the rest. */
+export function convertUriToPath(uri: string): string {
+  return uri.startsWith(FILE_SCHEME)
+    ? decodeURIComponent(uri.slice(FILE_SCHEME.length))
+    : uri;
+}
