@@ -94,6 +94,7 @@ export function NativeCamera({
   const torchMode = isTorchOn ? 'on' : 'off';
   return (
     <Camera
+      ref={cameraRef}
       device={device}
       outputs={[photoOutput]}
       isActive={isActive}
