@@ -68,6 +68,7 @@ export function buildMeasurements(
       {
         side: 'front',
         kind: 'corner_whitening',
+        corner: 'cornerTR',
         severity: 'minor',
         boundingBox: {x: 0.9, y: 0.03, width: 0.06, height: 0.04},
       },

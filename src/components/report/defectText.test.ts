@@ -3,7 +3,6 @@ import {describeDefect} from './defectText';
 
 test.each([
   ['front', 'corner_whitening', 0, 0, 'Light · Front, top left'],
-  ['back', 'corner_whitening', 0, 0, 'Light · Back of the top right corner'],
   ['back', 'stain', 0, 0, 'Light · Back, top left'],
   ['front', 'scratch', 0.5, 0.5, 'Light · Front, middle'],
   ['front', 'edge_chipping', 1, 1, 'Light · Front, bottom right'],
@@ -19,3 +18,14 @@ test.each([
     expect(detail).toBe(expected);
   },
 );
+
+test('names a corner on the back as its score is named', () => {
+  const {detail} = describeDefect({
+    side: 'back',
+    kind: 'corner_whitening',
+    severity: 'minor',
+    corner: 'cornerBL',
+    boundingBox: {x: 0, y: 0, width: 0, height: 0},
+  });
+  expect(detail).toBe('Light · Back of the bottom left corner');
+});

@@ -1,5 +1,5 @@
 import {
-  DEFECT_KIND_ASPECTS,
+  CORNER_LABELS,
   DEFECT_KIND_LABELS,
   DEFECT_SEVERITY_LABELS,
   type Defect,
@@ -21,13 +21,14 @@ export function describeDefect({
   kind,
   severity,
   side,
+  corner,
   boundingBox: {x, y, width, height},
 }: Defect): {title: string; detail: string} {
   const rowNames = POSITION_NAMES[getThirdIndex(y, height)];
   const columnIndex = getThirdIndex(x, width);
   const position =
-    side === 'back' && DEFECT_KIND_ASPECTS[kind] === 'corners'
-      ? `Back of the ${rowNames[2 - columnIndex]} corner`
+    side === 'back' && corner !== undefined
+      ? `Back of the ${CORNER_LABELS[corner].toLowerCase()} corner`
       : `${SIDE_LABELS[side]}, ${rowNames[columnIndex]}`;
   return {
     title: DEFECT_KIND_LABELS[kind],

@@ -1,4 +1,4 @@
-import type {Defect} from './report.schema';
+import type {CornerName, Defect} from './report.schema';
 
 export const DEFECT_KIND_LABELS: Record<Defect['kind'], string> = {
   corner_rounding: 'Corner rounding',
@@ -17,14 +17,6 @@ export const DEFECT_SEVERITY_LABELS: Record<Defect['severity'], string> = {
   severe: 'Heavy',
 };
 
-export const CORNER_NAMES = [
-  'cornerTL',
-  'cornerTR',
-  'cornerBL',
-  'cornerBR',
-] as const;
-export type CornerName = (typeof CORNER_NAMES)[number];
-
 export const CORNER_LABELS: Record<CornerName, string> = {
   cornerTL: 'Top left',
   cornerTR: 'Top right',
@@ -40,7 +32,7 @@ export const DEFECT_KIND_ASPECTS: Record<Defect['kind'], WearAspect> = {
   corner_whitening: 'corners',
   edge_whitening: 'edges',
   edge_chipping: 'edges',
-  dent: 'surface',
+  dent: 'edges',
   crease: 'surface',
   scratch: 'surface',
   stain: 'surface',

@@ -5,7 +5,6 @@ import {
 } from './centering';
 import {
   CORNER_LABELS,
-  CORNER_NAMES,
   DEFECT_KIND_ASPECTS,
   DEFECT_SEVERITY_LABELS,
   type WearAspect,
@@ -13,6 +12,7 @@ import {
 import {getGradeName} from './gradeName';
 import {getLowestCornerScore, summarizeGrade} from './overallGrade';
 import {
+  CORNER_NAMES,
   defectSchema,
   type CenteringPercentages,
   type Defect,

@@ -17,6 +17,16 @@ export const boundingBoxSchema = z.object({
 });
 export type BoundingBox = z.infer<typeof boundingBoxSchema>;
 
+/** A corner's name as seen from the front. */
+export const cornerNameSchema = z.enum([
+  'cornerTL',
+  'cornerTR',
+  'cornerBL',
+  'cornerBR',
+]);
+export type CornerName = z.infer<typeof cornerNameSchema>;
+export const CORNER_NAMES = cornerNameSchema.options;
+
 export const defectSchema = z.object({
   side: cardSideSchema,
   kind: z.enum([
@@ -31,6 +41,8 @@ export const defectSchema = z.object({
   ]),
   severity: z.enum(['minor', 'moderate', 'severe']),
   boundingBox: boundingBoxSchema,
+  /** The corner whose score a corner defect lowers. */
+  corner: cornerNameSchema.optional(),
 });
 export type Defect = z.infer<typeof defectSchema>;
 

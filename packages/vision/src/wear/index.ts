@@ -1,3 +1,4 @@
-export * from './measureWear';
+export {measureWear} from './measureWear';
+export * from './nameBackCorners';
 export * from './scoreWear';
-export * from './SideWear';
+export type {SideWear} from './SideWear';
