@@ -1,12 +1,16 @@
 import type {CardIdentity} from '@mintgauge/core';
 import type {CatalogCard} from './CatalogEntry';
 
+const FIRST_ZERO_PADDED_YEAR = 2020;
+
 /** Pokémon and Lorcana cards print "number/set size", and sellers list them that way; catalogs store the two apart. */
 function formatCardNumber({
   category,
   cardNumber,
   setName,
   setSize,
+  year,
+  language,
 }: CatalogCard): string | null {
   const printsSetSize =
     (category === 'pokemon' || category === 'other_tcg') &&
@@ -19,7 +23,9 @@ function formatCardNumber({
   ) {
     return cardNumber;
   }
-  return `${cardNumber}/${String(setSize).padStart(cardNumber.length, '0')}`;
+  const isPadded =
+    language === 'Japanese' || (year ?? 0) >= FIRST_ZERO_PADDED_YEAR;
+  return `${cardNumber}/${String(setSize).padStart(isPadded ? cardNumber.length : 0, '0')}`;
 }
 
 export function mapCatalogCard(card: CatalogCard): CardIdentity {

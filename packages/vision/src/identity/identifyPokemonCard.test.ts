@@ -97,6 +97,17 @@ test('identifies a Japanese card by its set code and Pokédex number', () => {
   });
 });
 
+test('does not take the id code of an English card for a Japanese set code', () => {
+  expect(
+    identifyFront([
+      ['Ho-Oh ex', 0.2, 0.06, 4.5],
+      ['S2K-9QD-4TT', 0.14, 0.95],
+      ['104/115', 0.85, 0.95],
+      ['2005 Pokemon/Nintendo', 0.5, 0.96],
+    ]),
+  ).toMatchObject({subjectName: 'Ho-Oh ex', setName: 'Unseen Forces'});
+});
+
 test('lists the species in Pokédex order', () => {
   expect(
     [25, 151, 251, 386, 493, 649, 721, 809, 905, 1025].map(

@@ -36,6 +36,8 @@ const MIN_PRINTING_SCORE = -1.5;
 const TIE_SCORE_DIFFERENCE = 1;
 // With more equally good printings than this, a guess would more often be wrong than right.
 const MAX_GUESSED_TIE_COUNT = 2;
+// Below this, the catalog's cards are only offered.
+const MIN_ADOPTED_CONFIDENCE = 0.4;
 const MAX_CONFIDENCE = 0.99;
 const PASSCODE_LENGTH = 8;
 // Many shorter card names are also headings on sports cards.
@@ -133,6 +135,27 @@ function computeNameProbability(
   );
 }
 
+function computeConfidence(
+  probability: number,
+  card: CatalogCard,
+  {identification, fields}: CardReading,
+): number {
+  // A name from a Pokédex number is in the catalog whether or not it is the card's full name.
+  if (
+    fields.language === 'Japanese' &&
+    fields.cardNumbers.length + fields.passcodes.length === 0
+  ) {
+    return identification.confidence;
+  }
+  // When the catalog agrees with the printed name, that name is wrong only if both are.
+  const isConfirmed =
+    createTextKey(identification.subjectName) === card.nameKey;
+  return (
+    MAX_CONFIDENCE *
+    (1 - (1 - probability) * (isConfirmed ? 1 - identification.confidence : 1))
+  );
+}
+
 /** Catalogs give a card's current name, while an early printing and its sellers may abbreviate a word to its initial. */
 function isAbbreviation(printedName: string, catalogName: string): boolean {
   const printedWords = printedName.split(' ');
@@ -212,13 +235,11 @@ export async function resolveGameCard(
   if (best === undefined || best.totalScore <= unlistedScore) {
     return null;
   }
-  const probability = computeNameProbability(scoredCards, unlistedScore);
-  // When the catalog agrees with the printed name, that name is wrong only if both are.
-  const isConfirmed =
-    createTextKey(identification.subjectName) === best.card.nameKey;
-  const confidence =
-    MAX_CONFIDENCE *
-    (1 - (1 - probability) * (isConfirmed ? 1 - identification.confidence : 1));
+  const confidence = computeConfidence(
+    computeNameProbability(scoredCards, unlistedScore),
+    best.card,
+    reading,
+  );
   if (best.printingScore < MIN_PRINTING_SCORE) {
     return {
       ...identification,
@@ -234,6 +255,9 @@ export async function resolveGameCard(
         printingScore >= MIN_PRINTING_SCORE,
     )
     .map(({card}) => createIdentity(card, reading));
+  if (confidence < MIN_ADOPTED_CONFIDENCE) {
+    return {...identification, candidates: ties.slice(0, MAX_CANDIDATE_COUNT)};
+  }
   return {
     ...identification,
     ...(ties.length <= MAX_GUESSED_TIE_COUNT

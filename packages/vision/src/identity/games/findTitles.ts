@@ -71,7 +71,7 @@ export function findTitleLines(
         !line.isVertical &&
         !lines.some(other => isCutOff(line, other)) &&
         line.text.length <= MAX_TITLE_LENGTH &&
-        /[A-Za-z]{3}/.test(line.text),
+        /[A-Za-z]{2}-?[A-Za-z]/.test(line.text),
     )
     .sort((first, second) => scoreTitle(second) - scoreTitle(first));
 }

@@ -32,11 +32,13 @@ const FIRST_POKEMON_COMPANY_YEAR = 2003;
 // "PAL EN", after the regulation mark. The language's two small letters are often misread.
 const WESTERN_CODE_PATTERN =
   /(?:^|[^A-Z]|\b[D-J])([A-Z][A-Z0-9]{2}) ?(?:(E[NMWH]|FR|DE|IT|ES|PT)|[EN]? ?(?=\d{3}\/))(?![A-Za-z])/;
-const JAPANESE_CODE_PATTERN = /^\W*[A-J]? ?((?:[S5][VYM]|S|M)\d{1,2}[A-Z+]?)/i;
+// English cards of 2003 to 2007 have an id such as "S3Y-SDT-1UU" in the same position.
+const JAPANESE_CODE_PATTERN =
+  /^(?!\w{3}[- ]?\w{3}-)\W*[A-J]? ?((?:[S5][VYM]|S|M)\d{1,2}[A-Z+]?)/i;
 const SUBSET_NUMBER_PATTERN = /(TG|GG|SV|RC|H) ?(\d{1,3}) ?\/ ?\1 ?(\d{2,3})/;
 const PROMO_NUMBER_PATTERN =
   /\b(SWSH|HGSS|SM|XY|BW|DP) ?(\d{2,3})\b(?![ a-z]*\/)|(SVP|MEP)\D{0,60}(\d{3})(?!\d)/;
-const JAPANESE_PROMO_PATTERN = /\d{3} ?\/ ?(?:S[VM]?|XY|BW|M)-P/;
+const JAPANESE_PROMO_PATTERN = /\d{3} ?\/ ?((?:S[VM]?|XY|BW|M)-P)/;
 const MAX_CODE_CENTER_X = 0.4;
 const MAX_CODE_LINE_LENGTH = 24;
 const MIN_LATIN_NAME_CONFIDENCE = 0.6;
@@ -150,9 +152,11 @@ export function readPokemonFields(front: SideReading): CardFields {
   const sets = isJapanese ? JAPANESE_POKEMON_SETS : westernSets;
 
   const setCodes = isJapanese
-    ? findCodes(codeLines, JAPANESE_CODE_PATTERN).map(code =>
-        code.replace(/^[S5][VY]/, 'SV').replace(/(?<=[2-9])0$/, 'D'),
-      )
+    ? [JAPANESE_PROMO_PATTERN, JAPANESE_CODE_PATTERN]
+        .flatMap(pattern => findCodes(codeLines, pattern))
+        .map(code =>
+          code.replace(/^[S5][VY]/, 'SV').replace(/(?<=[2-9])0$/, 'D'),
+        )
     : findCodes(codeLines, WESTERN_CODE_PATTERN);
   const promo = readPromoNumber(
     joinLines(

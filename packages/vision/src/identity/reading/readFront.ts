@@ -23,6 +23,12 @@ const TITLE_BAR_ZONES = {
   ],
   yugioh: [{left: 0.065, top: 0.045, right: 0.84, bottom: 0.12}],
 };
+const POKEMON_TITLE_ZONE: Zone = {
+  left: 0.07,
+  top: 0.025,
+  right: 0.62,
+  bottom: 0.125,
+};
 const MIN_TITLE_ELONGATION = 1.5;
 const MIN_TITLE_THICKNESS_MM = 3.1;
 const MAX_TITLE_BOX_COUNT = 5;
@@ -209,7 +215,9 @@ async function readTitle(
       zone,
     ));
   const {category} = classification;
-  if (!isRead && (category === 'mtg' || category === 'yugioh')) {
+  if (!isRead && category === 'pokemon') {
+    await reader.readRows(POKEMON_TITLE_ZONE, 1);
+  } else if (!isRead && (category === 'mtg' || category === 'yugioh')) {
     for (const titleBarZone of TITLE_BAR_ZONES[category]) {
       await reader.readBoxCarefully(reader.createBox(titleBarZone));
     }

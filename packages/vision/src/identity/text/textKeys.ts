@@ -58,10 +58,9 @@ export function createCodeKey(code: string): string {
 
 /** Returns a comparison key for a card number, without its denominator or zero padding. */
 export function createNumberKey(cardNumber: string): string {
-  return createCodeKey(cardNumber.replace(/\/\D{0,2}\d+$/, '')).replace(
-    /^0+(?=.)/,
-    '',
-  );
+  return createCodeKey(
+    cardNumber.replace(/\/(?:\D{0,2}\d+|\w+-P)$/, ''),
+  ).replace(/^0+(?=.)/, '');
 }
 
 /** Returns 1 minus the edit distance per character of the longer key. */
