@@ -31,6 +31,7 @@ export function buildIdentification(
 export const SIDE_GEOMETRY: SideGeometry = {
   imageWidthPixels: 350,
   imageHeightPixels: 480,
+  cornerNames: ['cornerTL', 'cornerTR', 'cornerBR', 'cornerBL'],
   cardBounds: {x: 0.04, y: 0.03, width: 0.92, height: 0.94},
   centeringLines: {
     leftRight: {
@@ -76,7 +77,13 @@ export function buildMeasurements(
     wearGradeRange: {minGrade: 7, maxGrade: 9},
     psaGradeRange: {minGrade: 7, maxGrade: 9},
     explanation: 'Slight whitening on the top right corner limits the grade.',
-    geometry: {front: SIDE_GEOMETRY, back: SIDE_GEOMETRY},
+    geometry: {
+      front: SIDE_GEOMETRY,
+      back: {
+        ...SIDE_GEOMETRY,
+        cornerNames: ['cornerTR', 'cornerTL', 'cornerBL', 'cornerBR'],
+      },
+    },
     modelVersion: 'fake',
     ...overrides,
   };

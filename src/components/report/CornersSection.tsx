@@ -30,7 +30,7 @@ function CornerCloseUp({
   if (geometry === null) {
     return null;
   }
-  const region = getCornerRegion(geometry, side, corner);
+  const region = getCornerRegion(geometry, corner);
   return (
     <Touchable
       aria-label={`Zoom to the ${CORNER_LABELS[corner].toLowerCase()} corner, ${side}`}

@@ -9,6 +9,7 @@ function createGeometry(
   return {
     imageWidthPixels,
     imageHeightPixels,
+    cornerNames: ['cornerBR', 'cornerTR', 'cornerTL', 'cornerBL'],
     cardBounds: {
       x: margin,
       y: margin,
@@ -24,16 +25,15 @@ describe.each([
   ['landscape', 1400, 1000],
 ])('%s image', (_orientation, widthPixels, heightPixels) => {
   test.each([
-    ['front', 'cornerTL', 0.05, 0.05],
-    ['front', 'cornerBR', 0.95, 0.95],
-    ['back', 'cornerTL', 0.95, 0.05],
-    ['back', 'cornerBR', 0.05, 0.95],
+    ['cornerBR', 0.05, 0.05],
+    ['cornerTR', 0.95, 0.05],
+    ['cornerTL', 0.95, 0.95],
+    ['cornerBL', 0.05, 0.95],
   ] as const)(
-    'the %s region of %s is a square around (%d, %d)',
-    (side, corner, expectedX, expectedY) => {
+    'the region of %s is a square around (%d, %d)',
+    (corner, expectedX, expectedY) => {
       const {x, y, width, height} = getCornerRegion(
         createGeometry(widthPixels, heightPixels),
-        side,
         corner,
       );
       expect(width * widthPixels).toBeCloseTo(height * heightPixels);
@@ -44,11 +44,7 @@ describe.each([
 });
 
 test('the region stays inside an image that has no margin', () => {
-  const region = getCornerRegion(
-    createGeometry(1000, 1400, 0),
-    'front',
-    'cornerTR',
-  );
+  const region = getCornerRegion(createGeometry(1000, 1400, 0), 'cornerTR');
   expect(region.x + region.width).toBeCloseTo(1);
   expect(region.y).toBe(0);
 });

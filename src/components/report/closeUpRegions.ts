@@ -1,9 +1,4 @@
-import type {
-  BoundingBox,
-  CardSide,
-  CornerName,
-  SideGeometry,
-} from '@mintgauge/core';
+import type {BoundingBox, CornerName, SideGeometry} from '@mintgauge/core';
 import {clamp} from 'es-toolkit';
 
 /** The side of a close-up over the card's short side: 8 mm on a 63.5 mm card. */
@@ -25,10 +20,9 @@ function getRegionStart(
   return clamp(start, 0, 1 - regionLength);
 }
 
-/** Returns the square around a corner in a side's image. `corner` is named from the front, so the back is mirrored. */
+/** Returns the square around a corner in a side's image. `corner` is named from the front. */
 export function getCornerRegion(
-  {cardBounds, imageWidthPixels, imageHeightPixels}: SideGeometry,
-  side: CardSide,
+  {cardBounds, cornerNames, imageWidthPixels, imageHeightPixels}: SideGeometry,
   corner: CornerName,
 ): BoundingBox {
   const sizePixels =
@@ -39,9 +33,9 @@ export function getCornerRegion(
     );
   const width = sizePixels / imageWidthPixels;
   const height = sizePixels / imageHeightPixels;
-  const isTop = corner === 'cornerTL' || corner === 'cornerTR';
-  const isLeftFromFront = corner === 'cornerTL' || corner === 'cornerBL';
-  const isLeft = isLeftFromFront === (side === 'front');
+  const cornerIndex = cornerNames.indexOf(corner);
+  const isTop = cornerIndex <= 1;
+  const isLeft = cornerIndex === 0 || cornerIndex === 3;
   return {
     x: getRegionStart(cardBounds.x, cardBounds.width, width, isLeft),
     y: getRegionStart(cardBounds.y, cardBounds.height, height, isTop),

@@ -88,6 +88,8 @@ export const sideGeometrySchema = z.object({
   imageWidthPixels: z.int().positive(),
   imageHeightPixels: z.int().positive(),
   cardBounds: boundingBoxSchema,
+  /** The image's corners, clockwise from its top left. */
+  cornerNames: z.array(cornerNameSchema).length(4),
   centeringLines: centeringLinesSchema,
 });
 export type SideGeometry = z.infer<typeof sideGeometrySchema>;

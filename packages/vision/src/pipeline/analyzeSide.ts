@@ -31,7 +31,8 @@ export interface SideRequest {
 }
 
 export interface SideCondition {
-  geometry: SideGeometry;
+  /** Naming the back's corners needs both sides. */
+  geometry: Omit<SideGeometry, 'cornerNames'>;
   wear: SideWear;
   fingerprint: PhotoFingerprint;
 }
@@ -64,7 +65,7 @@ function orientOutline(
 function describeGeometry(
   {width, height, marginPixels}: CardImage,
   centeringLines: CenteringLines,
-): SideGeometry {
+): SideCondition['geometry'] {
   return {
     imageWidthPixels: width,
     imageHeightPixels: height,

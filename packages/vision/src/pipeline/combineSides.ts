@@ -6,7 +6,7 @@ import {
 } from '@mintgauge/core';
 import {type CardReading, identifyCard} from '../identity';
 import {isDuplicatePhoto} from '../quality';
-import {scoreWear} from '../wear';
+import {FRONT_CORNER_NAMES, nameBackCorners, scoreWear} from '../wear';
 import type {SideCondition, SideResult} from './analyzeSide';
 import {getModelVersion} from './models';
 
@@ -30,7 +30,13 @@ function combineConditions(
     ...scores,
     defects,
     wearGradeRange,
-    geometry: {front: front.geometry, back: back?.geometry ?? null},
+    geometry: {
+      front: {...front.geometry, cornerNames: [...FRONT_CORNER_NAMES]},
+      back: back && {
+        ...back.geometry,
+        cornerNames: nameBackCorners(front.wear, back.wear),
+      },
+    },
     modelVersion: getModelVersion(),
   });
 }

@@ -91,7 +91,7 @@ function renderCorners(report: GradeReport): Html {
       CORNER_NAMES.map(corner =>
         renderCloseUp(
           side,
-          getCornerRegion(geometry, side, corner),
+          getCornerRegion(geometry, corner),
           CORNER_CLOSE_UP_PIXELS,
         ),
       );
