@@ -2,6 +2,7 @@ import {resolveModelPath, runModel} from '../inference/onnxRuntime';
 import {computeMean} from '../math';
 import {SEGMENT_COUNT} from './borderStrip';
 import {findModes} from './findModes';
+import {findNarrowBorder} from './findNarrowBorder';
 import type {FrameCandidate} from './FrameCandidate';
 import {refineLine} from './refineLine';
 import {
@@ -62,10 +63,13 @@ export async function findFrameCandidates(
     sampleStripTensor(strips, GRID),
   );
   const probabilities = data.map(Math.exp);
-  return strips.map((strip, index) =>
-    listCandidates(
-      probabilities.subarray(index * dims[1], (index + 1) * dims[1]),
-      strip,
-    ),
-  );
+  return strips.map((strip, index) => {
+    const narrowBorder = findNarrowBorder(strip, strips[index ^ 1]);
+    return narrowBorder
+      ? [narrowBorder]
+      : listCandidates(
+          probabilities.subarray(index * dims[1], (index + 1) * dims[1]),
+          strip,
+        );
+  });
 }

@@ -42,6 +42,7 @@ test.each([
   [2, 'basketball', 'front', 'silver-foil', 85, 30],
   [3, 'fantasy', 'front', '#131217', 38, 15],
   [4, 'fantasy', 'back', '#16275c', 72, 48],
+  [6, 'soccer', 'back', '#17181c', 84, 16],
   [5, 'hockey', 'back', '#d9c7a0', 22, 80],
 ])(
   'measures photo %i of a %s %s with a %s border at %i and %i',
@@ -93,6 +94,24 @@ test.each([
   ).toBeLessThan(1);
 });
 
+test('measures from the cut edge when the outline follows a hard shadow', async () => {
+  const cardImage = await createCardImage(
+    `<rect width="63.5" height="88.9" fill-opacity="0.6"/>
+    <g transform="scale(0.994 0.996)">${WHITE_CARD}<rect ${PANEL_BOUNDS} fill="#23408e"/></g>`,
+  );
+  expect(await measureLargestError(cardImage, 60, 45)).toBeLessThan(1);
+});
+
+test("does not take a holder's rail inside the outline for a narrow border", async () => {
+  const cardImage = await createCardImage(
+    `<rect width="63.5" height="88.9" fill="#222" stroke="#ddd" stroke-width="0.2"/>
+    <g transform="translate(0.3 0.3) scale(0.98 0.985)">
+      <rect width="63.5" height="88.9" fill="#f2cf3a"/><rect ${PANEL_BOUNDS} fill="#23408e"/>
+    </g>`,
+  );
+  expect(await measureLargestError(cardImage, 60, 45)).toBeLessThan(1);
+});
+
 test('returns null for both axes of a borderless picture', async () => {
   const cardImage = await createCardImage(
     `<linearGradient id="sky" y2="1"><stop stop-color="#137"/><stop offset="1" stop-color="#4cb"/></linearGradient>
@@ -102,4 +121,13 @@ test('returns null for both axes of a borderless picture', async () => {
     leftRight: null,
     topBottom: null,
   });
+});
+
+test('returns null for the axis whose picture runs off the card', async () => {
+  const cardImage = await createCardImage(
+    `${WHITE_CARD}<rect x="3.6" width="57.5" height="88.9" fill="#23408e"/>`,
+  );
+  const {leftRight, topBottom} = await measureCentering({cardImage});
+  expect(computeAxisPercentage(leftRight)).toBeCloseTo(60, 0);
+  expect(topBottom).toBeNull();
 });
