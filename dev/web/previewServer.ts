@@ -111,7 +111,9 @@ export async function buildPreview(outputDirectory: string): Promise<void> {
       reportCompressedSize: false,
       chunkSizeWarningLimit: Infinity,
       // "use client" in third-party packages concerns only server rendering.
-      rolldownOptions: {checks: {moduleLevelDirective: false}},
+      rolldownOptions: {
+        checks: {moduleLevelDirective: false, bundlerTimings: false},
+      },
     },
   });
 }

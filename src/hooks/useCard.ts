@@ -34,20 +34,6 @@ export function useUpdateCard(): Mutation<CardUpdate, Card> {
   return useServerMutation(updateCard, card => ({cards: [card]}));
 }
 
-export function useSaveCard(): Mutation<
-  {cardId: string; folderId: string | null},
-  Card
-> {
-  return useServerMutation(
-    (api, {cardId, folderId}) =>
-      updateCard(api, {
-        cardId,
-        patch: {folderId, savedAt: new Date().toISOString()},
-      }),
-    card => ({cards: [card]}),
-  );
-}
-
 export function useDeleteCard(): Mutation<string> {
   return useDeletion(deleteCard);
 }

@@ -25,10 +25,6 @@ export function useImageUri(imageId: string | null): string | null {
   return useUri(IMAGE_QUERY_KEY, imageId, id => imageCache.getUri(id));
 }
 
-export function useThumbnailUri(imageId: string | null): string | null {
-  return useImageUri(imageId);
-}
-
 /** Returns the URI of the job's front photo; null after a success, which deletes the file. */
 export function useJobPhotoUri(job: PendingJob | null): string | null {
   const {fileSystem} = usePlatform();

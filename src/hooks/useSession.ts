@@ -37,7 +37,7 @@ export function useUser(): User {
 }
 
 /** A request whose reply becomes the current session. */
-export function useSessionMutation<Input = void>(
+function useSessionMutation<Input = void>(
   requestSession: (api: ApiClient, input: Input) => Promise<Session>,
 ): Mutation<Input> {
   const {api, sessionService} = useAppServices();

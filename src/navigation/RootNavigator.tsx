@@ -1,8 +1,8 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useMemo, type ReactElement} from 'react';
-import {Portal} from 'react-native-paper';
 import {SubscriptionMonitor} from '../components/account/SubscriptionMonitor';
+import {DialogHost} from '../components/shared';
 import {useSession} from '../hooks/useSession';
 import {AdjustCenteringScreen} from '../screens/adjust-centering/AdjustCenteringScreen';
 import {DeleteAccountScreen} from '../screens/account/DeleteAccountScreen';
@@ -37,7 +37,7 @@ export function RootNavigator(): ReactElement {
       theme={navigationTheme}
       documentTitle={{enabled: false}}>
       {/* Dialogs render in this host, where the data and navigation contexts are available. */}
-      <Portal.Host>
+      <DialogHost>
         <Stack.Navigator screenOptions={{headerShown: false}}>
           {user ? (
             <>
@@ -86,7 +86,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="PasswordReset" component={PasswordResetScreen} />
         </Stack.Navigator>
         {user && <SubscriptionMonitor />}
-      </Portal.Host>
+      </DialogHost>
     </NavigationContainer>
   );
 }

@@ -58,7 +58,6 @@ export const FIXED_COLORS = {
   photoBackground: '#000000',
   scrim: 'rgba(0, 0, 0, 0.5)',
   guideSearching: '#FFC107',
-  guideLocked: '#4CAF50',
   outerLine: '#FF4FD8',
   innerLine: '#00E5FF',
   defectMarker: '#FFC107',

@@ -3,3 +3,4 @@ export * from './colors';
 export * from './createStyleHook';
 export * from './themes';
 export * from './tokens';
+export * from './useIsShortWindow';

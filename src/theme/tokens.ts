@@ -12,7 +12,9 @@ export const RADII = {
 } as const;
 
 export const MIN_TOUCH_TARGET = 44;
-export const MAX_CONTENT_WIDTH = 640;
+/** Limits the system's text size where text can neither wrap nor scroll. */
+export const MAX_FONT_SCALE = 1.3;
+const MAX_CONTENT_WIDTH = 640;
 export const MAX_DIALOG_WIDTH = 400;
 /** Width over height of a standard trading card. */
 export const CARD_ASPECT_RATIO = 0.72;

@@ -1,4 +1,8 @@
-import {cardSideSchema, type CardSide} from '@mintgauge/core';
+import {
+  type CardSide,
+  cardSideSchema,
+  type SideGeometry,
+} from '@mintgauge/core';
 
 export const CARD_SIDES = cardSideSchema.options;
 
@@ -13,4 +17,8 @@ export function getSideImageId(
   side: CardSide,
 ): string | null {
   return side === 'front' ? images.frontImageId : images.backImageId;
+}
+
+export function getAspectRatio(geometry: SideGeometry): number {
+  return geometry.imageWidthPixels / geometry.imageHeightPixels;
 }

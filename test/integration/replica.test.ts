@@ -229,7 +229,13 @@ test('two devices on one account converge after concurrent edits', async () => {
       for (const syncedDevice of [device, secondDevice]) {
         await syncedDevice.runSync();
         expect(new Set(await syncedDevice.listSavedCards())).toEqual(
-          new Set(body.cards.map(card => ({...card, latestGrade: null}))),
+          new Set(
+            body.cards.map(card => ({
+              ...card,
+              latestGrade: null,
+              isLatestGradeOwnerAdjusted: false,
+            })),
+          ),
         );
         expect(
           new Set(await syncedDevice.services.repository.listFolders()),

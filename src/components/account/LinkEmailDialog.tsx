@@ -6,7 +6,7 @@ import {useForm} from 'react-hook-form';
 import {useLinkEmail} from '../../hooks/useSession';
 import {getErrorMessage} from '../../services/api/errors';
 import {CredentialFields, EMPTY_CREDENTIALS} from '../auth/CredentialFields';
-import {AppButton, AppDialog, AppText, Notice, useSnackbar} from '../shared';
+import {AppText, FormDialog, useSnackbar} from '../shared';
 
 /** Adds an e-mail and password to the current anonymous account. */
 export function LinkEmailDialog({
@@ -30,27 +30,18 @@ export function LinkEmailDialog({
     }
   });
   return (
-    <AppDialog
+    <FormDialog
       title="Link an e-mail"
-      onDismiss={onClose}
-      isDismissable={!form.formState.isDirty}
-      actions={
-        <>
-          <AppButton variant="text" label="Cancel" onPress={onClose} />
-          <AppButton
-            label="Link e-mail"
-            isLoading={linkEmail.isPending}
-            onPress={submitForm}
-          />
-        </>
-      }>
+      submitLabel="Link e-mail"
+      hasTypedText={form.formState.isDirty}
+      isSubmitting={linkEmail.isPending}
+      errorMessage={linkEmail.error && getErrorMessage(linkEmail.error)}
+      onSubmit={submitForm}
+      onCancel={onClose}>
       <AppText variant="secondary" color="onSurfaceVariant">
         Choose a password, and you can open your collection on any phone.
       </AppText>
       <CredentialFields form={form} isNewPassword onSubmit={submitForm} />
-      {linkEmail.error && (
-        <Notice tone="error" message={getErrorMessage(linkEmail.error)} />
-      )}
-    </AppDialog>
+    </FormDialog>
   );
 }

@@ -49,7 +49,7 @@ export function SignInForm({
         <Notice tone="error" message={getErrorMessage(mutation.error)} />
       )}
       <AppButton
-        variant="secondary"
+        variant={canCreateAccount ? 'secondary' : 'primary'}
         label={isCreating ? 'Create account' : 'Sign in'}
         isLoading={mutation.isPending}
         onPress={submitForm}

@@ -60,13 +60,7 @@ export function PairPreviewDialog({
       actions={
         <>
           <AppButton variant="text" label="Cancel" onPress={onCancel} />
-          {kind === 'grade' && (
-            <AppButton
-              variant="text"
-              label="Identify only"
-              onPress={() => confirmAs('identify')}
-            />
-          )}
+
           <AppButton label={verb} onPress={() => confirmAs(kind)} />
         </>
       }>
@@ -113,6 +107,13 @@ export function PairPreviewDialog({
           setPhotoSets(photoSets.map(([front, back]) => [back, front]))
         }
       />
+      {kind === 'grade' && (
+        <AppButton
+          variant="text"
+          label="Identify only, for free"
+          onPress={() => confirmAs('identify')}
+        />
+      )}
     </AppDialog>
   );
 }

@@ -1,18 +1,24 @@
+import {clamp} from 'es-toolkit';
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useImageUri, useJobPhotoUri} from '../../hooks/useImageUri';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import type {Batch, Scan} from '../../services/jobs/groupScans';
-import {CONTENT_COLUMN, FIXED_COLORS, RADII, SPACING} from '../../theme';
+import {
+  CONTENT_COLUMN,
+  FIXED_COLORS,
+  MAX_FONT_SCALE,
+  RADII,
+  SPACING,
+} from '../../theme';
 import {formatCount, formatMoney} from '../../utils/formatters';
 import {getJobInterruption, type JobInterruption} from '../analyzing/jobStatus';
-import {formatTotalValue} from '../collection/formatTotals';
 import {AppText, CardThumbnail} from '../shared';
 
-const VISIBLE_SCAN_COUNT = 3;
+const MAX_VISIBLE_SCAN_COUNT = 3;
+/** The width in which an item shows a whole price or status. */
+const MIN_ITEM_WIDTH = 120;
 const THUMBNAIL_WIDTH = 32;
-/** The strip must leave room for the viewfinder. */
-const MAX_FONT_SCALE = 1.3;
 
 const REMEDY_LABELS: Record<JobInterruption['remedy'], string> = {
   wait: 'Queued',
@@ -87,6 +93,12 @@ export function RecentScanStrip({
   hint: string;
 }): ReactElement {
   const scans = batch?.scans ?? [];
+  const {width, fontScale} = useWindowDimensions();
+  const visibleCount = clamp(
+    Math.floor(width / fontScale / MIN_ITEM_WIDTH),
+    2,
+    MAX_VISIBLE_SCAN_COUNT,
+  );
   return (
     <View style={styles.strip}>
       <View accessible aria-live="polite" style={styles.totals}>
@@ -97,7 +109,7 @@ export function RecentScanStrip({
           {formatCount(scans.length, 'card')}
         </AppText>
         <AppText variant="value" color="mint" allowFontScaling={false}>
-          {formatTotalValue(batch?.totalValue ?? 0)}
+          {formatMoney(batch?.totalValue ?? 0)}
         </AppText>
       </View>
       <View style={styles.items}>
@@ -111,7 +123,7 @@ export function RecentScanStrip({
           </AppText>
         )}
         {scans
-          .slice(-VISIBLE_SCAN_COUNT)
+          .slice(-visibleCount)
           .reverse()
           .map((scan, index) => (
             <StripItem

@@ -1,6 +1,11 @@
 import type {ReactElement} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {FIXED_COLORS, MAX_DIALOG_WIDTH, SPACING} from '../../theme';
+import {
+  FIXED_COLORS,
+  MAX_DIALOG_WIDTH,
+  SPACING,
+  useIsShortWindow,
+} from '../../theme';
 import {AppButton, AppIcon, AppText} from '../shared';
 
 const TEXTS = {
@@ -25,18 +30,25 @@ export function CameraAccessHelp({
   onOpenSettings,
 }: CameraAccessHelpProps): ReactElement {
   const {title, remedy} = TEXTS[reason];
+  const isCompact = useIsShortWindow();
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <View style={styles.iconRing}>
-        <AppIcon name="camera-off-outline" size={48} color="onDark" />
-      </View>
+      {!isCompact && (
+        <View style={styles.iconRing}>
+          <AppIcon name="camera-off-outline" size={48} color="onDark" />
+        </View>
+      )}
       <AppText variant="title" color="onDark" align="center" role="heading">
         {title}
       </AppText>
       <AppText color="onDarkSecondary" align="center" style={styles.message}>
         Mintgauge needs the camera to photograph your cards. {remedy}
       </AppText>
-      <AppButton label="Open Settings" icon="cog-outline" onPress={onOpenSettings} />
+      <AppButton
+        label="Open Settings"
+        icon="cog-outline"
+        onPress={onOpenSettings}
+      />
     </ScrollView>
   );
 }

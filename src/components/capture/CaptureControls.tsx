@@ -1,5 +1,5 @@
 import type {PropsWithChildren, ReactElement} from 'react';
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {ActivityIndicator, Image, StyleSheet, View} from 'react-native';
 import {CONTENT_COLUMN, FIXED_COLORS, SPACING} from '../../theme';
 import {AppIcon, AppText, Touchable} from '../shared';
 
@@ -31,6 +31,17 @@ export function SideControl({
   );
 }
 
+export function RetakeFrontControl({
+  uri,
+  ...controlProps
+}: Omit<SideControlProps, 'label'> & {uri: string}): ReactElement {
+  return (
+    <SideControl label="Retake front" {...controlProps}>
+      <Image source={{uri}} style={StyleSheet.absoluteFill} />
+    </SideControl>
+  );
+}
+
 interface CaptureControlsProps {
   isCameraReady: boolean;
   /** Disables the controls, which have no other double-tap guard. */
@@ -50,7 +61,10 @@ export function CaptureControls({
   return (
     <View style={styles.controls}>
       <View style={styles.slot}>
-        <SideControl label="Library" isDisabled={isBusy} onPress={onOpenLibrary}>
+        <SideControl
+          label="Library"
+          isDisabled={isBusy}
+          onPress={onOpenLibrary}>
           <AppIcon name="image-multiple-outline" color="onDark" />
         </SideControl>
       </View>
@@ -62,7 +76,10 @@ export function CaptureControls({
         onPress={onTakePhoto}>
         <View style={styles.shutterFace}>
           {isBusy && (
-            <ActivityIndicator aria-hidden color={FIXED_COLORS.photoBackground} />
+            <ActivityIndicator
+              aria-hidden
+              color={FIXED_COLORS.photoBackground}
+            />
           )}
         </View>
       </Touchable>

@@ -1,10 +1,10 @@
 import {CATEGORY_LABELS} from '@mintgauge/core';
 import {memo, type ReactElement, type ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
 import {useImageUri} from '../../hooks/useImageUri';
 import type {CollectionCard} from '../../services/replica/collectionQuery';
 import {getGradeTone} from '../../theme';
 import {formatMoney, formatPrinting} from '../../utils/formatters';
+import {OWNER_ADJUSTED_LABEL} from '../report/reportConstants';
 import {AppText, ListRow, Tag} from '../shared';
 import {CardGradeBadges} from './CardGradeBadges';
 import {getMissingPriceText} from './getMissingPriceText';
@@ -53,20 +53,24 @@ export const CardRow = memo(
           <>
             {tags}
             <CardGradeBadges card={card} />
+            {card.isLatestGradeOwnerAdjusted && (
+              <Tag tone="warning" label={OWNER_ADJUSTED_LABEL} />
+            )}
             <Tag label={CATEGORY_LABELS[card.category]} />
             {quantity > 1 && <Tag label={`×${quantity}`} />}
+            {estimatedValue === null && (
+              <Tag
+                label={
+                  isPricePending
+                    ? 'Checking prices…'
+                    : getMissingPriceText(card)
+                }
+              />
+            )}
           </>
         }
         trailing={
-          estimatedValue === null ? (
-            <AppText
-              variant="caption"
-              color="onSurfaceVariant"
-              align="right"
-              style={styles.missingPrice}>
-              {isPricePending ? 'Checking prices…' : getMissingPriceText(card)}
-            </AppText>
-          ) : (
+          estimatedValue !== null && (
             <AppText variant="price">
               {formatMoney(estimatedValue, card.currency)}
             </AppText>
@@ -78,7 +82,3 @@ export const CardRow = memo(
     );
   },
 );
-
-const styles = StyleSheet.create({
-  missingPrice: {maxWidth: 80},
-});

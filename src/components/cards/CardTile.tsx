@@ -9,6 +9,7 @@ import {
   SPACING,
 } from '../../theme';
 import {formatMoney} from '../../utils/formatters';
+import {OWNER_ADJUSTED_LABEL} from '../report/reportConstants';
 import {AppIcon, AppText, Touchable} from '../shared';
 import {CardGradeBadges} from './CardGradeBadges';
 import type {CardItemProps} from './CardRow';
@@ -61,6 +62,11 @@ export const CardTile = memo(
         ) : (
           <AppText variant="price" numberOfLines={1} adjustsFontSizeToFit>
             {formatMoney(card.estimatedValue, card.currency)}
+          </AppText>
+        )}
+        {card.isLatestGradeOwnerAdjusted && (
+          <AppText variant="caption" color="warning">
+            {OWNER_ADJUSTED_LABEL}
           </AppText>
         )}
       </Touchable>

@@ -1,29 +1,20 @@
 import {type Card, type CardPatch, editableCardSchema} from '@mintgauge/core';
-import {type ReactElement, type ReactNode, useState} from 'react';
+import {type ReactElement, useState} from 'react';
+import {Divider} from 'react-native-paper';
 import {z} from 'zod';
 import {useUpdateCard} from '../../hooks/useCard';
 import {useFolders} from '../../hooks/useFolders';
 import {formatCount, formatDate} from '../../utils/formatters';
 import {SaveCardsDialog} from '../folders/SaveCardsDialog';
-import {AppText, Section, SettingsRow} from '../shared';
-import {TextFieldDialog} from './TextFieldDialog';
+import {AppText, Section, SettingsRow, TextFieldDialog} from '../shared';
 
 const quantityTextSchema = z
   .string()
   .transform(Number)
   .pipe(editableCardSchema.shape.quantity);
 
-interface OwnershipSectionProps {
-  card: Card;
-  /** Further rows. */
-  children?: ReactNode;
-}
-
 /** The owner's record of a saved card. Each row opens its editor. */
-export function OwnershipSection({
-  card,
-  children,
-}: OwnershipSectionProps): ReactElement {
+export function OwnershipSection({card}: {card: Card}): ReactElement {
   const folder = useFolders().data?.find(({id}) => id === card.folderId);
   const updateCard = useUpdateCard();
   const [editedField, setEditedField] = useState<
@@ -48,13 +39,14 @@ export function OwnershipSection({
         subtitle={folder?.name ?? 'No folder'}
         onPress={() => setEditedField('folder')}
       />
+      <Divider />
       <SettingsRow
         icon="card-multiple-outline"
         title="Quantity"
         subtitle={formatCount(card.quantity, 'copy', 'copies')}
         onPress={() => setEditedField('quantity')}
       />
-      {children}
+      <Divider />
       <SettingsRow
         icon="note-text-outline"
         title="Notes"

@@ -13,28 +13,23 @@ import {useAdjustCentering} from '../../hooks/useAdjustCentering';
 import {useImageUri} from '../../hooks/useImageUri';
 import {getErrorMessage} from '../../services/api/errors';
 import {createStyleHook, SPACING} from '../../theme';
-import {CARD_SIDES, getSideImageId, SIDE_LABELS} from '../../utils/sides';
+import {getSideImageId} from '../../utils/sides';
 import {
   AppButton,
   AppText,
   Notice,
   Screen,
   ScreenHeader,
-  SegmentedControl,
   UnsavedChangesGuard,
 } from '../shared';
 import {MissingImage} from '../viewer/MissingImage';
+import {SideSwitchButton} from '../viewer/SideSwitchButton';
 import {LineCanvas} from './LineCanvas';
 import {LineControls} from './LineControls';
 import {EDITABLE_LINES, type EditableLine, moveLine} from './lineEditing';
 import {LineMagnifier} from './LineMagnifier';
 
-export const CENTERING_EDITOR_TITLE = 'Adjust centering';
-
-const SIDE_OPTIONS = CARD_SIDES.map(side => ({
-  value: side,
-  label: SIDE_LABELS[side],
-}));
+export const CENTERING_EDITOR_TITLE = 'Centering';
 
 interface CenteringEditorProps {
   report: GradeReport;
@@ -90,15 +85,15 @@ export function CenteringEditor({
   return (
     <Screen
       isScrollable={false}
-      header={<ScreenHeader title={CENTERING_EDITOR_TITLE} onBack={onClose} />}
+      header={
+        <ScreenHeader
+          title={CENTERING_EDITOR_TITLE}
+          onBack={onClose}
+          actions={<SideSwitchButton side={side} onChange={setSide} />}
+        />
+      }
       footer={
         <>
-          <SegmentedControl
-            label="Side"
-            options={SIDE_OPTIONS}
-            value={side}
-            onChange={setSide}
-          />
           {adjustCentering.error ? (
             <Notice
               tone="error"
@@ -158,7 +153,7 @@ const useStyles = createStyleHook(({colors}) => ({
   toolbar: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.lg,
+    gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
     backgroundColor: colors.surface,

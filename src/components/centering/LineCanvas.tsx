@@ -3,6 +3,7 @@ import {type ReactElement, useState} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
 import {Icon} from 'react-native-paper';
 import {FIXED_COLORS, MIN_TOUCH_TARGET, SPACING} from '../../theme';
+import {getAspectRatio} from '../../utils/sides';
 import {CenteringOverlay} from '../report/CenteringOverlay';
 import {computeZoomLayout, type Size} from '../viewer/zoomGeometry';
 import {AxisDragArea} from './AxisDragArea';
@@ -86,11 +87,7 @@ export function LineCanvas(props: LineCanvasProps): ReactElement {
   const {uri, geometry} = props;
   const [viewport, setViewport] = useState<Size | null>(null);
   const imageSize =
-    viewport &&
-    computeZoomLayout(
-      viewport,
-      geometry.imageWidthPixels / geometry.imageHeightPixels,
-    ).content;
+    viewport && computeZoomLayout(viewport, getAspectRatio(geometry)).content;
   return (
     <View style={styles.background}>
       <View

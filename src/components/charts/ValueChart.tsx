@@ -5,7 +5,7 @@ import {SPACING} from '../../theme';
 import {AmountRow} from '../pricing/AmountRow';
 import {ChangePill} from '../pricing/ChangePill';
 import {formatCents} from '../pricing/priceText';
-import {AppButton, AppDialog, AppIconButton, AppText} from '../shared';
+import {AppDialog, AppIconButton, AppText} from '../shared';
 import {AreaChart} from './AreaChart';
 import {findValueExtent} from './chartGeometry';
 import {formatPointDate} from './chartText';
@@ -29,7 +29,6 @@ export function ValueChart({
 }: ValueChartProps): ReactElement {
   const {point, change, ...selection} = usePointSelection(points);
   const [isListOpen, setIsListOpen] = useState(false);
-  const closeList = (): void => setIsListOpen(false);
   const hasTrend = points.length > 1;
   const [low, high] = findValueExtent(points).map(formatCents);
   return (
@@ -78,12 +77,7 @@ export function ValueChart({
           : 'Refresh the price on another day to see a trend.'}
       </AppText>
       {isListOpen && (
-        <AppDialog
-          title={title}
-          onDismiss={closeList}
-          actions={
-            <AppButton variant="text" label="Close" onPress={closeList} />
-          }>
+        <AppDialog title={title} onDismiss={() => setIsListOpen(false)}>
           {[...points].reverse().map(listedPoint => (
             <AmountRow
               key={listedPoint.timeMs}

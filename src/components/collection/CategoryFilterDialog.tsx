@@ -1,8 +1,7 @@
 import {type Category, CATEGORY_LABELS, categorySchema} from '@mintgauge/core';
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
 import {useGroupTotals} from '../../hooks/useCollection';
-import {AppButton, AppDialog, RadioRow} from '../shared';
+import {ChoiceDialog} from '../shared';
 import {formatTotals} from './formatTotals';
 
 interface CategoryFilterDialogProps {
@@ -23,26 +22,19 @@ export function CategoryFilterDialog({
       totalsByCategory?.has(category) || category === selectedCategory,
   );
   return (
-    <AppDialog
+    <ChoiceDialog
       title="Category"
-      onDismiss={onClose}
-      actions={<AppButton variant="text" label="Close" onPress={onClose} />}>
-      <View role="radiogroup" aria-label="Category">
-        <RadioRow
-          title="All categories"
-          isSelected={selectedCategory === undefined}
-          onSelect={() => onSelect(undefined)}
-        />
-        {categories.map(category => (
-          <RadioRow
-            key={category}
-            title={CATEGORY_LABELS[category]}
-            subtitle={formatTotals(totalsByCategory?.get(category))}
-            isSelected={category === selectedCategory}
-            onSelect={() => onSelect(category)}
-          />
-        ))}
-      </View>
-    </AppDialog>
+      options={[
+        {value: undefined, title: 'All categories'},
+        ...categories.map(category => ({
+          value: category,
+          title: CATEGORY_LABELS[category],
+          subtitle: formatTotals(totalsByCategory?.get(category)),
+        })),
+      ]}
+      selectedValue={selectedCategory}
+      onSelect={onSelect}
+      onClose={onClose}
+    />
   );
 }

@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import type {CollectionTotals} from '../../services/replica/collectionQuery';
-import {createStyleHook, RADII, SPACING} from '../../theme';
+import {createStyleHook, RADII, SPACING, useIsShortWindow} from '../../theme';
 import {formatCount} from '../../utils/formatters';
 import {AppText, Panel} from '../shared';
 import {formatTotalValue} from './formatTotals';
@@ -19,20 +19,31 @@ export function CollectionSummary({
   children,
 }: CollectionSummaryProps): ReactElement {
   const styles = useStyles();
+  const isCompact = useIsShortWindow();
   const {totalValue, cardCount, unpricedCount} = totals;
+  const valueText = formatTotalValue(totalValue);
   return (
-    <Panel style={styles.panel}>
+    <Panel style={[styles.panel, isCompact && styles.compactPanel]}>
       <View style={styles.titleRow}>
-        <AppText variant="overline" color="onSurfaceVariant">
-          {title}
-        </AppText>
+        {isCompact ? (
+          <AppText
+            role="heading"
+            aria-label={`${title}: ${valueText}`}
+            variant="title">
+            {valueText}
+          </AppText>
+        ) : (
+          <AppText variant="overline" color="onSurfaceVariant">
+            {title}
+          </AppText>
+        )}
         <View style={styles.count}>
           <AppText variant="label" color="primary">
             {formatCount(cardCount, 'card')}
           </AppText>
         </View>
       </View>
-      <AppText variant="value">{formatTotalValue(totalValue)}</AppText>
+      {!isCompact && <AppText variant="value">{valueText}</AppText>}
       <AppText variant="caption" color="onSurfaceVariant">
         Based on asking prices
         {unpricedCount > 0 &&
@@ -44,9 +55,20 @@ export function CollectionSummary({
 }
 
 const useStyles = createStyleHook(({colors}) => ({
-  panel: {gap: 2, marginHorizontal: SPACING.lg, marginVertical: SPACING.sm},
+  panel: {
+    gap: 2,
+    paddingBottom: SPACING.md,
+    marginHorizontal: SPACING.lg,
+    marginVertical: SPACING.sm,
+  },
+  compactPanel: {
+    marginTop: SPACING.xs,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.sm,
+  },
   titleRow: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
   },

@@ -5,9 +5,8 @@ import {useFolders} from '../../hooks/useFolders';
 import type {CollectionFilter} from '../../services/replica/collectionQuery';
 import {SPACING} from '../../theme';
 import {FolderListDialog} from '../folders/FolderListDialog';
-import {SearchField} from '../shared';
+import {AppChip, SearchField} from '../shared';
 import {CategoryFilterDialog} from './CategoryFilterDialog';
-import {FilterChip} from './FilterChip';
 
 interface FilterBarProps {
   filter: CollectionFilter;
@@ -40,7 +39,7 @@ export function FilterBar({filter, onChange}: FilterBarProps): ReactElement {
       <View style={styles.search}>
         <SearchField
           label="Search cards"
-          placeholder="Search name, set, year or notes"
+          placeholder="Name, set, year or notes"
           text={filter.searchText ?? ''}
           onChange={text => changeFilter({searchText: text || undefined})}
         />
@@ -50,23 +49,24 @@ export function FilterBar({filter, onChange}: FilterBarProps): ReactElement {
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.chips}>
-        <FilterChip
-          hasChoices
+        <AppChip
+          role="button"
           label={folderId === null ? 'No folder' : (folder?.name ?? 'Folders')}
-          isActive={folderId !== undefined}
+          isSelected={folderId !== undefined}
           onPress={() => setOpenDialog('folder')}
         />
-        <FilterChip
-          hasChoices
+        <AppChip
+          role="button"
           label={category ? CATEGORY_LABELS[category] : 'Category'}
-          isActive={category !== undefined}
+          isSelected={category !== undefined}
           onPress={() => setOpenDialog('category')}
         />
         {[true, false].map(isGraded => (
-          <FilterChip
+          <AppChip
             key={String(isGraded)}
+            role="checkbox"
             label={isGraded ? 'Graded' : 'Ungraded'}
-            isActive={filter.isGraded === isGraded}
+            isSelected={filter.isGraded === isGraded}
             onPress={() =>
               changeFilter({
                 isGraded: filter.isGraded === isGraded ? undefined : isGraded,

@@ -2,8 +2,8 @@ import type {Card} from '@mintgauge/core';
 import {type ReactElement, useState} from 'react';
 import {View} from 'react-native';
 import {useReports} from '../../hooks/useCard';
-import {formatDate, formatTime} from '../../utils/formatters';
-import {AppIconButton, AppText, GradeBadge, RadioRow} from '../shared';
+import {ReportChoices} from '../report/ReportChoices';
+import {AppIconButton, AppText} from '../shared';
 import {createEbayFormat, ExportDialog} from './ExportDialog';
 import {renderReportHtml} from './pdf/renderReportHtml';
 
@@ -53,20 +53,15 @@ function ExportCardDialog({
         Your notes and what you paid are left out.
       </AppText>
       {reportId === undefined && reports.length > 1 && (
-        <View role="radiogroup" aria-label="Report to export">
+        <View>
           <AppText variant="overline" color="onSurfaceVariant">
             Report to export
           </AppText>
-          {reports.map(({id, createdAt, overall}) => (
-            <RadioRow
-              key={id}
-              title={formatDate(createdAt)}
-              subtitle={formatTime(createdAt)}
-              accessory={<GradeBadge grade={overall} />}
-              isSelected={id === reference.reportId}
-              onSelect={() => setSelectedReportId(id)}
-            />
-          ))}
+          <ReportChoices
+            reports={reports}
+            selectedId={reference.reportId}
+            onSelect={setSelectedReportId}
+          />
         </View>
       )}
     </ExportDialog>

@@ -4,7 +4,6 @@ import {type ExportTask, useExport} from '../../hooks/useExport';
 import {getErrorMessage} from '../../services/api/errors';
 import {createStyleHook, RADII, SPACING, useAppTheme} from '../../theme';
 import {
-  AppButton,
   AppDialog,
   AppIcon,
   AppText,
@@ -52,10 +51,7 @@ export function ExportDialog({
     error,
   } = useExport<ExportFormat>();
   return (
-    <AppDialog
-      title={title}
-      onDismiss={onClose}
-      actions={<AppButton variant="text" label="Close" onPress={onClose} />}>
+    <AppDialog title={title} onDismiss={onClose}>
       {children}
       {error && <Notice tone="error" message={getErrorMessage(error)} />}
       <View style={styles.formats}>

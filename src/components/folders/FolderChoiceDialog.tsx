@@ -5,7 +5,7 @@ import {useForm} from 'react-hook-form';
 import {View} from 'react-native';
 import {useCreateFolder, useFolders} from '../../hooks/useFolders';
 import {getErrorMessage} from '../../services/api/errors';
-import {AppButton, AppDialog, FormTextField, Notice, RadioRow} from '../shared';
+import {FormDialog, FormTextField, RadioRow} from '../shared';
 
 /** The choice "New folder". Folder ids are UUIDs, so none equals it. */
 const NEW_FOLDER_CHOICE = 'new';
@@ -34,7 +34,7 @@ export function FolderChoiceDialog({
   const {data: folders = []} = useFolders();
   const createFolder = useCreateFolder();
   const [choice, setChoice] = useState(initialFolderId);
-  const {control, handleSubmit} = useForm({
+  const {control, formState, handleSubmit} = useForm({
     resolver: zodResolver(folderInputSchema),
     defaultValues: {name: ''},
   });
@@ -64,20 +64,14 @@ export function FolderChoiceDialog({
   ];
 
   return (
-    <AppDialog
+    <FormDialog
       title={title}
-      onDismiss={onCancel}
-      isDismissable={choice !== NEW_FOLDER_CHOICE}
-      actions={
-        <>
-          <AppButton variant="text" label="Cancel" onPress={onCancel} />
-          <AppButton
-            label={confirmLabel}
-            isLoading={isPending}
-            onPress={confirmChoice}
-          />
-        </>
-      }>
+      submitLabel={confirmLabel}
+      hasTypedText={formState.isDirty && choice === NEW_FOLDER_CHOICE}
+      isSubmitting={isPending}
+      errorMessage={error && getErrorMessage(error)}
+      onSubmit={confirmChoice}
+      onCancel={onCancel}>
       <View role="radiogroup" aria-label="Folder">
         {options.map(({id, name}) => (
           <RadioRow
@@ -99,7 +93,6 @@ export function FolderChoiceDialog({
           onSubmitEditing={confirmChoice}
         />
       )}
-      {error && <Notice tone="error" message={getErrorMessage(error)} />}
-    </AppDialog>
+    </FormDialog>
   );
 }

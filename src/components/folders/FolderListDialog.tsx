@@ -10,7 +10,6 @@ import {
 } from '../../hooks/useFolders';
 import type {CollectionFilter} from '../../services/replica/collectionQuery';
 import {SPACING} from '../../theme';
-import {TextFieldDialog} from '../cards/TextFieldDialog';
 import {formatTotals} from '../collection/formatTotals';
 import {
   AppButton,
@@ -18,6 +17,7 @@ import {
   AppIconButton,
   MutationConfirmDialog,
   RadioRow,
+  TextFieldDialog,
 } from '../shared';
 
 type FolderChoice = CollectionFilter['folderId'];

@@ -5,8 +5,8 @@ import {useSnackbar} from '../shared';
 import {FolderChoiceDialog} from './FolderChoiceDialog';
 
 const ACTION_VERBS = {
-  save: {present: 'Save', past: 'Saved'},
-  move: {present: 'Move', past: 'Moved'},
+  save: {present: 'Save', past: 'Saved', suffix: ' to your collection'},
+  move: {present: 'Move', past: 'Moved', suffix: ''},
 };
 
 interface SaveCardsDialogProps {
@@ -30,12 +30,13 @@ export function SaveCardsDialog({
   const showSnackbar = useSnackbar();
   const verbs = ACTION_VERBS[action];
   // `cardIds` shrinks as the saved cards leave the caller's list.
-  const countText = formatCount(
-    (saveCards.isPending ? saveCards.variables.cardIds : cardIds).length,
-    'card',
-  );
+  const cardCount = (
+    saveCards.isPending ? saveCards.variables.cardIds : cardIds
+  ).length;
+  const countText =
+    cardCount === 1 ? 'this card' : formatCount(cardCount, 'card');
   const handleSuccess = (): void => {
-    showSnackbar(`${verbs.past} ${countText}`);
+    showSnackbar(`${verbs.past} ${countText}${verbs.suffix}`);
     onClose();
     onSaved?.();
   };

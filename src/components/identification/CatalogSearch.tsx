@@ -54,7 +54,7 @@ export function CatalogSearch({onSelect}: CatalogSearchProps): ReactElement {
     <View style={styles.search}>
       <SearchField
         label="Search the catalog"
-        placeholder="Find a card by name, set or number"
+        placeholder="Find by name, set or number"
         text={searchText}
         onChange={setSearchText}
       />

@@ -1,11 +1,15 @@
-import {type Card, isSportsCategory, MESSAGES} from '@mintgauge/core';
+import {
+  type Card,
+  isSportsCategory,
+  MESSAGES,
+  MIN_TRUSTED_NAME_CONFIDENCE,
+} from '@mintgauge/core';
 import {StackActions, useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
+import {useUpdateCard} from '../../hooks/useCard';
 import type {StackRoutes} from '../../navigation/routes';
+import {getErrorMessage} from '../../services/api/errors';
 import {AppButton, Notice} from '../shared';
-
-/** The analyzer's confidence is a probability, so below this the name is about as likely wrong as right. */
-const MIN_TRUSTED_CONFIDENCE = 0.6;
 
 function AddBackOffer({
   card,
@@ -35,19 +39,44 @@ function AddBackOffer({
   );
 }
 
+function NameWarning({card}: {card: Card}): ReactElement {
+  const {mutate, isPending, error} = useUpdateCard();
+  const {id: cardId, subjectName} = card;
+  if (subjectName === MESSAGES.unknownCard) {
+    return (
+      <Notice
+        tone="warning"
+        message="We couldn't read this card's name. Enter it to get a price."
+      />
+    );
+  }
+  return (
+    <>
+      <Notice
+        tone="warning"
+        message="The name was hard to read. Check it against your card."
+      />
+      {error && <Notice tone="error" message={getErrorMessage(error)} />}
+      {/* Confirming the name would clear the candidates; choosing one confirms it too. */}
+      {card.candidates.length === 0 && (
+        <AppButton
+          variant="secondary"
+          icon="check"
+          label="The name is right"
+          isLoading={isPending}
+          onPress={() => mutate({cardId, patch: {subjectName}})}
+        />
+      )}
+    </>
+  );
+}
+
 /** Says when an identification is missing or doubtful, and offers the photo that would complete it. */
 export function IdentificationAdvice({card}: {card: Card}): ReactElement {
   return (
     <>
-      {card.confidence < MIN_TRUSTED_CONFIDENCE && (
-        <Notice
-          tone="warning"
-          message={
-            card.subjectName === MESSAGES.unknownCard
-              ? "We couldn't read this card's name. Enter it to get a price."
-              : 'The name was hard to read. Check it against your card.'
-          }
-        />
+      {card.confidence < MIN_TRUSTED_NAME_CONFIDENCE && (
+        <NameWarning card={card} />
       )}
       {isSportsCategory(card.category) &&
         card.frontImageId &&

@@ -1,4 +1,4 @@
-import type {Card} from '@mintgauge/core';
+import type {Card, GradeReport} from '@mintgauge/core';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
@@ -6,12 +6,15 @@ import {Divider} from 'react-native-paper';
 import {useImageUri} from '../../hooks/useImageUri';
 import {FIXED_COLORS, RADII, SPACING} from '../../theme';
 import {EstimatedValue} from '../pricing/EstimatedValue';
+import {OWNER_ADJUSTED_LABEL} from '../report/reportConstants';
 import {
   AppButton,
   AppIcon,
   AppText,
   CardThumbnail,
+  GradeBadge,
   Panel,
+  Tag,
   Touchable,
 } from '../shared';
 import {CandidatePicker} from './CandidatePicker';
@@ -19,6 +22,8 @@ import {IdentificationAdvice} from './IdentificationAdvice';
 import {IdentityFields} from './IdentityFields';
 
 const IMAGE_WIDTH = 88;
+/** The longest name that fills at most three lines beside the image at the large size. */
+const MAX_LARGE_NAME_LENGTH = 30;
 
 function ZoomableThumbnail({card}: {card: Card}): ReactElement {
   const navigation = useNavigation();
@@ -45,8 +50,14 @@ function ZoomableThumbnail({card}: {card: Card}): ReactElement {
   );
 }
 
-/** The card's image, name, estimated value and printing, with the ways to correct them. */
-export function IdentificationBlock({card}: {card: Card}): ReactElement {
+/** The card's image, name, estimated value, grade and printing, with the ways to correct them. */
+export function IdentificationBlock({
+  card,
+  report,
+}: {
+  card: Card;
+  report: GradeReport | undefined;
+}): ReactElement {
   const navigation = useNavigation();
   return (
     <>
@@ -54,10 +65,24 @@ export function IdentificationBlock({card}: {card: Card}): ReactElement {
         <View style={styles.summary}>
           <ZoomableThumbnail card={card} />
           <View style={styles.summaryText}>
-            <AppText role="heading" variant="title">
+            <AppText
+              role="heading"
+              variant={
+                card.subjectName.length > MAX_LARGE_NAME_LENGTH
+                  ? 'bodyStrong'
+                  : 'title'
+              }>
               {card.subjectName}
             </AppText>
             <EstimatedValue card={card} />
+            {report && (
+              <View style={styles.grade}>
+                <GradeBadge grade={report.overall} />
+                {report.isOwnerAdjusted && (
+                  <Tag tone="warning" label={OWNER_ADJUSTED_LABEL} />
+                )}
+              </View>
+            )}
           </View>
         </View>
         <Divider />
@@ -80,7 +105,8 @@ export function IdentificationBlock({card}: {card: Card}): ReactElement {
 
 const styles = StyleSheet.create({
   summary: {flexDirection: 'row', alignItems: 'center', gap: SPACING.lg},
-  summaryText: {flex: 1, gap: SPACING.md},
+  summaryText: {flex: 1, gap: SPACING.sm},
+  grade: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs},
   editButton: {marginBottom: -SPACING.sm},
   zoomBadge: {
     position: 'absolute',

@@ -68,7 +68,7 @@ export const identityFormSchema = z
 
 export type IdentityFormValues = z.input<typeof identityFormSchema>;
 
-export function convertIdentityToInputs(
+function convertIdentityToInputs(
   identity: CardIdentity,
 ): Pick<IdentityFormValues, keyof CardIdentity> {
   return {

@@ -8,14 +8,7 @@ import {
 import {type ReactElement, useState} from 'react';
 import {View} from 'react-native';
 import {formatCount} from '../../utils/formatters';
-import {
-  AppButton,
-  AppDialog,
-  AppText,
-  RadioRow,
-  Section,
-  SettingsRow,
-} from '../shared';
+import {AppText, ChoiceDialog, RadioRow, Section, SettingsRow} from '../shared';
 
 const DATE_ORDER_LABELS = {
   month_first: 'Month, then day',
@@ -34,7 +27,6 @@ function CategoryQuestion({
   onChange,
 }: QuestionProps): ReactElement {
   const [isChoosing, setIsChoosing] = useState(false);
-  const closeDialog = (): void => setIsChoosing(false);
   const selectedCategory = options.category ?? preview.defaultCategory;
   return (
     <Section title="Which category?" isPadded={false}>
@@ -50,26 +42,16 @@ function CategoryQuestion({
         onPress={() => setIsChoosing(true)}
       />
       {isChoosing && (
-        <AppDialog
+        <ChoiceDialog
           title="Category"
-          onDismiss={closeDialog}
-          actions={
-            <AppButton variant="text" label="Close" onPress={closeDialog} />
-          }>
-          <View role="radiogroup" aria-label="Category">
-            {categorySchema.options.map(category => (
-              <RadioRow
-                key={category}
-                title={CATEGORY_LABELS[category]}
-                isSelected={category === selectedCategory}
-                onSelect={() => {
-                  onChange({...options, category});
-                  closeDialog();
-                }}
-              />
-            ))}
-          </View>
-        </AppDialog>
+          options={categorySchema.options.map(value => ({
+            value,
+            title: CATEGORY_LABELS[value],
+          }))}
+          selectedValue={selectedCategory}
+          onSelect={category => onChange({...options, category})}
+          onClose={() => setIsChoosing(false)}
+        />
       )}
     </Section>
   );

@@ -3,7 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useCard} from '../../hooks/useCard';
-import {useThumbnailUri} from '../../hooks/useImageUri';
+import {useImageUri} from '../../hooks/useImageUri';
 import {SPACING} from '../../theme';
 import {formatPrinting} from '../../utils/formatters';
 import {ChangePill} from '../pricing/ChangePill';
@@ -19,7 +19,7 @@ const THUMBNAIL_WIDTH = 36;
 function MoverRow({cardId, change}: Mover): ReactElement | null {
   const navigation = useNavigation();
   const {data: card} = useCard(cardId);
-  const thumbnailUri = useThumbnailUri(card?.thumbnailImageId ?? null);
+  const thumbnailUri = useImageUri(card?.thumbnailImageId ?? null);
   if (!card) {
     return null;
   }

@@ -4,7 +4,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {usePortfolio} from '../../hooks/usePortfolio';
 import {DEFAULT_PERIOD_DAY_COUNT} from '../../services/portfolio/loadPortfolio';
-import {SPACING} from '../../theme';
+import {SPACING, useIsShortWindow} from '../../theme';
 import {formatCount} from '../../utils/formatters';
 import {AreaChart} from '../charts/AreaChart';
 import {formatPointDate} from '../charts/chartText';
@@ -45,7 +45,13 @@ function SummaryRow({
   );
 }
 
-function TrendSummary({points}: {points: ValuePoint[]}): ReactElement {
+function TrendSummary({
+  points,
+  hasChart,
+}: {
+  points: ValuePoint[];
+  hasChart: boolean;
+}): ReactElement {
   const {point, change, ...selection} = usePointSelection(points);
   return (
     <View>
@@ -58,12 +64,14 @@ function TrendSummary({points}: {points: ValuePoint[]}): ReactElement {
           <AppText variant="strong">{formatCents(point.valueCents)}</AppText>
         </SummaryRow>
       )}
-      <AreaChart
-        title="Collection value"
-        points={points}
-        height={CHART_HEIGHT}
-        {...selection}
-      />
+      {hasChart && (
+        <AreaChart
+          title="Collection value"
+          points={points}
+          height={CHART_HEIGHT}
+          {...selection}
+        />
+      )}
     </View>
   );
 }
@@ -71,10 +79,11 @@ function TrendSummary({points}: {points: ValuePoint[]}): ReactElement {
 /** The collection's recent price change and chart, for the panel that shows its total. */
 export function PortfolioSummary(): ReactElement | null {
   const {data: portfolio, isError} = usePortfolio();
+  const hasChart = !useIsShortWindow();
   if (portfolio === undefined) {
     // The chart's space is reserved so that the list does not move when it arrives.
     return (
-      <View style={!isError && styles.placeholder}>
+      <View style={hasChart && !isError && styles.placeholder}>
         <SummaryRow
           caption={
             isError
@@ -90,9 +99,9 @@ export function PortfolioSummary(): ReactElement | null {
     return null;
   }
   return points.length === 1 ? (
-    <SummaryRow caption="Your value chart starts tomorrow." />
+    <SummaryRow caption="The chart starts tomorrow." />
   ) : (
-    <TrendSummary points={points} />
+    <TrendSummary points={points} hasChart={hasChart} />
   );
 }
 

@@ -2,8 +2,7 @@ import {amountTextSchema, percentageTextSchema} from '@mintgauge/core';
 import {type ReactElement, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {formatMoney} from '../../utils/formatters';
-import {TextFieldDialog} from '../cards/TextFieldDialog';
-import {AppIcon, AppText, Touchable} from '../shared';
+import {AppIcon, AppText, TextFieldDialog, Touchable} from '../shared';
 import {AmountRow} from './AmountRow';
 
 const UNITS = {

@@ -4,7 +4,11 @@ import {View} from 'react-native';
 import {usePrice} from '../../hooks/usePrice';
 import {formatMoney} from '../../utils/formatters';
 import {AppText} from '../shared';
-import {isSamplePrice, MISSING_PRICE_TITLES} from './priceText';
+import {
+  findMissingDetailTexts,
+  isSamplePrice,
+  MISSING_PRICE_TITLES,
+} from './priceText';
 
 /** The longest amount that fits beside the image at the large size on a 320-wide screen. */
 const MAX_LARGE_AMOUNT_LENGTH = 9;
@@ -26,7 +30,10 @@ export function EstimatedValue({card}: {card: Card}): ReactElement {
       </AppText>
       {amountText === null ? (
         <AppText variant="strong">
-          {isLoading ? 'Checking prices…' : MISSING_PRICE_TITLES[missingStatus]}
+          {isLoading
+            ? 'Checking prices…'
+            : (findMissingDetailTexts(card, price)?.title ??
+              MISSING_PRICE_TITLES[missingStatus])}
         </AppText>
       ) : (
         <AppText

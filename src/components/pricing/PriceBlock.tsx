@@ -1,8 +1,4 @@
-import {
-  type Card,
-  findMissingPriceDetail,
-  type PriceDetail,
-} from '@mintgauge/core';
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {useCard} from '../../hooks/useCard';
@@ -18,35 +14,43 @@ import {
 } from '../shared';
 import {ComparableList} from './ComparableList';
 import {PriceSummary} from './PriceSummary';
-import {isSamplePrice, MISSING_PRICE_TITLES} from './priceText';
+import {
+  findMissingDetailTexts,
+  isSamplePrice,
+  MISSING_PRICE_TITLES,
+} from './priceText';
 
-const MISSING_DETAIL_EXPLANATIONS: Record<PriceDetail, string> = {
-  name: "Edit the identification and add the card's name to look for listings.",
-  printing:
-    'Many cards share this name. Edit the identification and add the set or the card number.',
-  slab_grade:
-    "A slab's price depends on its grade. Edit the identification and add it.",
+const MISSING_PRICE_EXPLANATIONS: typeof MISSING_PRICE_TITLES = {
+  insufficient_data: 'Fewer than three listings match this card at the moment.',
+  unavailable:
+    "We couldn't get listings from eBay. Try again in a little while.",
 };
 
-function explainMissingPrice(
-  status: keyof typeof MISSING_PRICE_TITLES,
-  card: Card,
-): string {
-  if (status === 'unavailable') {
-    return "We couldn't get listings from eBay. Try again in a little while.";
-  }
-  const detail = findMissingPriceDetail(card);
-  return detail
-    ? MISSING_DETAIL_EXPLANATIONS[detail]
-    : 'Fewer than three listings match this card at the moment.';
+function MissingPrice({
+  title,
+  explanation,
+}: {
+  title: string;
+  explanation: string;
+}): ReactElement {
+  return (
+    <View>
+      <AppText variant="bodyStrong">{title}</AppText>
+      <AppText variant="secondary" color="onSurfaceVariant">
+        {explanation}
+      </AppText>
+    </View>
+  );
 }
 
 /** The price summary and the listings behind it. */
 export function PriceBlock({cardId}: {cardId: string}): ReactElement {
+  const navigation = useNavigation();
   const {data: card} = useCard(cardId);
   const {data: price, error, isLoading} = usePrice(cardId);
   const refresh = useRefreshPrice(cardId);
   const displayedError = refresh.error ?? (price ? null : error);
+  const detailTexts = findMissingDetailTexts(card, price);
   return (
     <Section
       title="Comparables"
@@ -62,15 +66,13 @@ export function PriceBlock({cardId}: {cardId: string}): ReactElement {
       {card && price?.status === 'ok' && (
         <PriceSummary price={price} slab={card.slab} />
       )}
-      {card && price && price.status !== 'ok' && (
-        <View>
-          <AppText variant="bodyStrong">
-            {MISSING_PRICE_TITLES[price.status]}
-          </AppText>
-          <AppText variant="secondary" color="onSurfaceVariant">
-            {explainMissingPrice(price.status, card)}
-          </AppText>
-        </View>
+      {price && price.status !== 'ok' && (
+        <MissingPrice
+          title={detailTexts?.title ?? MISSING_PRICE_TITLES[price.status]}
+          explanation={
+            detailTexts?.explanation ?? MISSING_PRICE_EXPLANATIONS[price.status]
+          }
+        />
       )}
       {price?.status === 'ok' && card?.serialNumber && !card.variant ? (
         <Notice
@@ -89,7 +91,15 @@ export function PriceBlock({cardId}: {cardId: string}): ReactElement {
       {displayedError && (
         <Notice tone="error" message={getErrorMessage(displayedError)} />
       )}
-      {!isLoading && (
+      {detailTexts && (
+        <AppButton
+          variant="secondary"
+          icon="pencil-outline"
+          label={detailTexts.actionLabel}
+          onPress={() => navigation.navigate('EditIdentification', {cardId})}
+        />
+      )}
+      {!isLoading && !detailTexts && (
         <AppButton
           variant="secondary"
           icon="refresh"

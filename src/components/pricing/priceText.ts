@@ -1,7 +1,10 @@
 import {
+  type Card,
   convertFromCents,
+  findMissingPriceDetail,
   type GradedPricesResponse,
   MESSAGES,
+  type PriceDetail,
   type PriceResponse,
   type ValueChange,
 } from '@mintgauge/core';
@@ -15,6 +18,40 @@ export const MISSING_PRICE_TITLES: Record<
   insufficient_data: MESSAGES.insufficientMarketData,
   unavailable: 'Prices are unavailable right now',
 };
+
+/** The texts for a card that cannot be priced until its identification has one more detail. */
+export const MISSING_DETAIL_TEXTS: Record<
+  PriceDetail,
+  {title: string; explanation: string; actionLabel: string}
+> = {
+  name: {
+    title: 'Price needs a name',
+    explanation: "We look for listings by the card's name.",
+    actionLabel: 'Add the name',
+  },
+  printing: {
+    title: 'Price needs the set',
+    explanation: 'Many cards share this name, and their prices differ widely.',
+    actionLabel: 'Add the set or number',
+  },
+  slab_grade: {
+    title: 'Price needs the grade',
+    explanation: "A slab's price depends on the grade on its label.",
+    actionLabel: 'Add the grade',
+  },
+};
+
+/** Returns null unless a missing detail of `card` is the reason that `price` has no amount. */
+export function findMissingDetailTexts(
+  card: Card | null | undefined,
+  price: PriceResponse | undefined,
+): (typeof MISSING_DETAIL_TEXTS)[PriceDetail] | null {
+  const detail =
+    card &&
+    price?.status === 'insufficient_data' &&
+    findMissingPriceDetail(card);
+  return detail ? MISSING_DETAIL_TEXTS[detail] : null;
+}
 
 export function isSamplePrice(
   price: PriceResponse | GradedPricesResponse | undefined,

@@ -1,12 +1,13 @@
-import type {CardSide, Defect} from '@mintgauge/core';
+import type {CardSide, Defect, SideGeometry} from '@mintgauge/core';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {FIXED_COLORS, MIN_TOUCH_TARGET, RADII, SPACING} from '../../theme';
+import {FIXED_COLORS, MIN_TOUCH_TARGET, RADII} from '../../theme';
 import {formatLayoutPercentage} from '../../utils/formatters';
+import {getAspectRatio} from '../../utils/sides';
 import {AppText, Touchable} from '../shared';
+import {computeNumberPositions, DEFECT_NUMBER_SIZE} from './defectNumberLayout';
 import {describeDefect} from './defectText';
 
-const NUMBER_SIZE = 20;
 /** The outline lies outside the bounding box, so that it hides none of the defect. */
 const OUTLINE_OFFSET = 3;
 
@@ -40,15 +41,6 @@ function DefectMark({
   onPress,
 }: DefectMarkProps): ReactElement {
   const {x, y, width, height} = defect.boundingBox;
-  const offsetX = x + width / 2 - 0.5;
-  const offsetY = y + height / 2 - 0.5;
-  // The number sits beside the box, toward the centre of the image, where it is never clipped.
-  const horizontalPlacement =
-    offsetX < 0 ? styles.numberRight : styles.numberLeft;
-  const verticalPlacement =
-    offsetY < 0 ? styles.numberBelow : styles.numberAbove;
-  const hasMoreHorizontalSpace =
-    Math.abs(offsetX) - width / 2 > Math.abs(offsetY) - height / 2;
   return (
     <View
       style={[
@@ -61,14 +53,6 @@ function DefectMark({
         },
       ]}>
       <View style={styles.outline} />
-      <View
-        aria-hidden
-        style={[
-          styles.numberAnchor,
-          hasMoreHorizontalSpace ? horizontalPlacement : verticalPlacement,
-        ]}>
-        <DefectNumber defectIndex={defectIndex} />
-      </View>
       <Touchable
         aria-label={`Zoom to mark ${defectIndex + 1}, ${describeDefect(defect).title}`}
         onPress={onPress}
@@ -82,6 +66,7 @@ interface DefectOverlayProps {
   /** All defects of the report; a defect's index gives its number. */
   defects: readonly Defect[];
   side: CardSide;
+  geometry: SideGeometry;
   onSelect: (defectIndex: number) => void;
 }
 
@@ -89,6 +74,7 @@ interface DefectOverlayProps {
 export function DefectOverlay({
   defects,
   side,
+  geometry,
   onSelect,
 }: DefectOverlayProps): ReactElement {
   const getArea = ({boundingBox}: Defect): number =>
@@ -98,6 +84,10 @@ export function DefectOverlay({
     .map((defect, defectIndex) => ({defect, defectIndex}))
     .filter(({defect}) => defect.side === side)
     .sort((first, second) => getArea(second.defect) - getArea(first.defect));
+  const numberPositions = computeNumberPositions(
+    marks.map(({defect}) => defect.boundingBox),
+    getAspectRatio(geometry),
+  );
   return (
     <>
       {marks.map(mark => (
@@ -106,6 +96,22 @@ export function DefectOverlay({
           {...mark}
           onPress={() => onSelect(mark.defectIndex)}
         />
+      ))}
+      {numberPositions.map(({x, y, offsetX, offsetY}, index) => (
+        <View
+          key={index}
+          aria-hidden
+          style={[
+            styles.numberAnchor,
+            {
+              left: formatLayoutPercentage(x),
+              top: formatLayoutPercentage(y),
+              marginLeft: offsetX - DEFECT_NUMBER_SIZE / 2,
+              marginTop: offsetY - DEFECT_NUMBER_SIZE / 2,
+            },
+          ]}>
+          <DefectNumber defectIndex={marks[index].defectIndex} />
+        </View>
       ))}
     </>
   );
@@ -122,17 +128,13 @@ const styles = StyleSheet.create({
     boxShadow: `0 0 0 1px ${FIXED_COLORS.scrim}`,
   },
   target: {position: 'absolute', inset: -MIN_TOUCH_TARGET / 2},
-  numberAnchor: {position: 'absolute', margin: SPACING.xs},
-  numberRight: {left: '100%'},
-  numberLeft: {right: '100%'},
-  numberBelow: {top: '100%'},
-  numberAbove: {bottom: '100%'},
+  numberAnchor: {position: 'absolute', pointerEvents: 'none'},
   number: {
-    width: NUMBER_SIZE,
-    height: NUMBER_SIZE,
+    width: DEFECT_NUMBER_SIZE,
+    height: DEFECT_NUMBER_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: NUMBER_SIZE / 2,
+    borderRadius: DEFECT_NUMBER_SIZE / 2,
     borderWidth: 1,
     borderColor: FIXED_COLORS.scrim,
     backgroundColor: FIXED_COLORS.defectMarker,

@@ -79,8 +79,13 @@ export function DefectsSection({report}: {report: GradeReport}): ReactElement {
       <ReportImagePair
         report={report}
         overlayName="defects"
-        renderOverlay={side => (
-          <DefectOverlay defects={defects} side={side} onSelect={openDefect} />
+        renderOverlay={(side, geometry) => (
+          <DefectOverlay
+            defects={defects}
+            side={side}
+            geometry={geometry}
+            onSelect={openDefect}
+          />
         )}
         onPress={side => openViewer({side, overlay: 'defects'})}
       />

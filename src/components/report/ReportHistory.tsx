@@ -1,9 +1,7 @@
 import type {GradeReport} from '@mintgauge/core';
 import {useState, type ReactElement} from 'react';
-import {View} from 'react-native';
-import {formatDate, formatTime} from '../../utils/formatters';
-import {GradeBadge, RadioRow, Section} from '../shared';
-import {OWNER_ADJUSTED_LABEL} from './reportConstants';
+import {Section} from '../shared';
+import {ReportChoices} from './ReportChoices';
 import {ReportView} from './ReportView';
 
 interface ReportHistoryProps {
@@ -20,21 +18,11 @@ export function ReportHistory({reports}: ReportHistoryProps): ReactElement {
     <>
       {reports.length > 1 && (
         <Section title={`Reports (${reports.length})`}>
-          <View role="radiogroup" aria-label="Reports">
-            {reports.map(report => (
-              <RadioRow
-                key={report.id}
-                title={formatDate(report.createdAt)}
-                subtitle={
-                  formatTime(report.createdAt) +
-                  (report.isOwnerAdjusted ? ` · ${OWNER_ADJUSTED_LABEL}` : '')
-                }
-                accessory={<GradeBadge grade={report.overall} />}
-                isSelected={report === selectedReport}
-                onSelect={() => setSelectedReportId(report.id)}
-              />
-            ))}
-          </View>
+          <ReportChoices
+            reports={reports}
+            selectedId={selectedReport.id}
+            onSelect={setSelectedReportId}
+          />
         </Section>
       )}
       <ReportView report={selectedReport} />

@@ -3,7 +3,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
 import {useImageUri} from '../../hooks/useImageUri';
 import {createStyleHook, RADII, SPACING} from '../../theme';
-import {CARD_SIDES, getSideImageId} from '../../utils/sides';
+import {CARD_SIDES, getAspectRatio, getSideImageId} from '../../utils/sides';
 import {AppIcon, Touchable} from '../shared';
 
 interface ReportImagePairProps {
@@ -30,7 +30,7 @@ function ReportImage({
   return (
     <View
       style={{
-        aspectRatio: geometry.imageWidthPixels / geometry.imageHeightPixels,
+        aspectRatio: getAspectRatio(geometry),
       }}>
       <Touchable
         aria-label={`Zoom in on the ${side} with its ${overlayName}`}

@@ -1,16 +1,21 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useEntitlement} from '../../hooks/useEntitlement';
-import {FIXED_COLORS, RADII, SPACING} from '../../theme';
+import {
+  FIXED_COLORS,
+  MAX_FONT_SCALE,
+  RADII,
+  SPACING,
+  useIsShortWindow,
+} from '../../theme';
 import {formatDate} from '../../utils/formatters';
 import {formatRemainingCredits, PLAN_LABELS} from '../../utils/plans';
 import {AppText, GradientHeader, Wordmark} from '../shared';
 
-/** The header does not scroll, so its text must leave room for the list. */
-const MAX_FONT_SCALE = 1.3;
-
+/** The header does not scroll, so on a short window it shrinks to leave room for the list. */
 export function ScanHeader(): ReactElement {
   const {data: entitlement} = useEntitlement();
+  const isCompact = useIsShortWindow();
   return (
     <GradientHeader>
       <View style={styles.titleRow}>
@@ -26,18 +31,25 @@ export function ScanHeader(): ReactElement {
           </View>
         )}
       </View>
-      <View accessible style={styles.credits}>
+      <View
+        accessible
+        style={isCompact ? styles.compactCredits : styles.credits}>
+        <View style={!isCompact && styles.balance}>
+          <AppText
+            variant="overline"
+            color="onDarkSecondary"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            Grade credits
+          </AppText>
+          <AppText
+            variant={isCompact ? 'title' : 'display'}
+            color="onDark"
+            allowFontScaling={false}>
+            {entitlement ? formatRemainingCredits(entitlement) : '…'}
+          </AppText>
+        </View>
         <AppText
-          variant="overline"
-          color="onDarkSecondary"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          Grade credits
-        </AppText>
-        <AppText variant="display" color="onDark" allowFontScaling={false}>
-          {entitlement ? formatRemainingCredits(entitlement) : '…'}
-        </AppText>
-        <AppText
-          variant="secondary"
+          variant={isCompact ? 'caption' : 'secondary'}
           color="onDarkSecondary"
           maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {entitlement
@@ -62,4 +74,12 @@ const styles = StyleSheet.create({
     backgroundColor: FIXED_COLORS.controlOnDark,
   },
   credits: {alignItems: 'center', paddingVertical: SPACING.xs},
+  compactCredits: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    marginVertical: -SPACING.xs,
+  },
+  balance: {alignItems: 'center'},
 });

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
 import {Button} from 'react-native-paper';
-import {FIXED_COLORS, RADII, useAppTheme} from '../../theme';
+import {FIXED_COLORS, MAX_FONT_SCALE, RADII, useAppTheme} from '../../theme';
 import type {IconName} from './AppIcon';
 import {useSinglePress, type PressHandler} from './useSinglePress';
 
@@ -49,6 +49,7 @@ export function AppButton({
       loading={isLoading}
       disabled={isDisabled}
       accessibilityLabel={accessibilityLabel}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       onPress={handlePress}
       style={[styles.button, style]}
       contentStyle={styles.content}>

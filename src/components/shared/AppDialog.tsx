@@ -1,17 +1,20 @@
-import type {ReactElement, ReactNode} from 'react';
+import {useEffect, useState, type ReactElement, type ReactNode} from 'react';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
-import {Modal, Portal} from 'react-native-paper';
+import {Modal} from 'react-native-paper';
 import {createStyleHook, MAX_DIALOG_WIDTH, RADII, SPACING} from '../../theme';
+import {AppButton} from './AppButton';
 import {AppText} from './AppText';
+import {DialogPortal} from './DialogHost';
+import {DOUBLE_TAP_INTERVAL_MS} from './useSinglePress';
 
 interface AppDialogProps {
   title: string;
   /** Called on a tap outside the dialog and on Android's back button. */
   onDismiss: () => void;
-  /** False ignores a tap outside the dialog, which protects typed text. */
+  /** False ignores a tap outside the dialog. */
   isDismissable?: boolean;
-  /** The buttons, with the confirming one last. */
-  actions: ReactNode;
+  /** The buttons, with the confirming one last. The default is Close. */
+  actions?: ReactNode;
   children: ReactNode;
 }
 
@@ -20,12 +23,21 @@ export function AppDialog({
   title,
   onDismiss,
   isDismissable = true,
-  actions,
+  actions = <AppButton variant="text" label="Close" onPress={onDismiss} />,
   children,
 }: AppDialogProps): ReactElement {
   const styles = useStyles();
+  // The second tap of a double tap on the opening control would land on the backdrop or a dialog button.
+  const [isOpening, setIsOpening] = useState(true);
+  useEffect(() => {
+    const timeout = setTimeout(
+      () => setIsOpening(false),
+      DOUBLE_TAP_INTERVAL_MS,
+    );
+    return () => clearTimeout(timeout);
+  }, []);
   return (
-    <Portal>
+    <DialogPortal>
       <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
         <View style={styles.viewport}>
           <Modal
@@ -45,6 +57,7 @@ export function AppDialog({
                 {title}
               </AppText>
               <ScrollView
+                tabIndex={0}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={styles.content}>
                 {children}
@@ -52,9 +65,12 @@ export function AppDialog({
               <View style={styles.actions}>{actions}</View>
             </View>
           </Modal>
+          {isOpening && (
+            <View collapsable={false} style={StyleSheet.absoluteFill} />
+          )}
         </View>
       </KeyboardAvoidingView>
-    </Portal>
+    </DialogPortal>
   );
 }
 

@@ -1,9 +1,7 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
-import {createStyleHook, RADII, SPACING} from '../../theme';
-import {AppIcon} from './AppIcon';
-import {AppText} from './AppText';
-import {Touchable} from './Touchable';
+import {StyleSheet, View} from 'react-native';
+import {SPACING} from '../../theme';
+import {AppChip} from './AppChip';
 
 interface ChoiceChipsProps<Value> {
   /** The name of the group for screen readers. */
@@ -22,52 +20,24 @@ export function ChoiceChips<Value extends string>({
   allowsMultiple = false,
   onPress,
 }: ChoiceChipsProps<Value>): ReactElement {
-  const styles = useStyles();
   return (
     <View
       role={allowsMultiple ? 'group' : 'radiogroup'}
       aria-label={label}
       style={styles.group}>
-      {options.map(option => {
-        const isSelected = selectedValues.includes(option.value);
-        return (
-          <Touchable
-            key={option.value}
-            role={allowsMultiple ? 'checkbox' : 'radio'}
-            aria-checked={isSelected}
-            isRepeatable
-            onPress={() => onPress(option.value)}
-            style={styles.target}>
-            <View style={[styles.chip, isSelected && styles.selectedChip]}>
-              {isSelected && <AppIcon name="check" size={16} color="primary" />}
-              <AppText
-                variant="secondary"
-                color={isSelected ? 'primary' : 'onSurface'}>
-                {option.label}
-              </AppText>
-            </View>
-          </Touchable>
-        );
-      })}
+      {options.map(option => (
+        <AppChip
+          key={option.value}
+          role={allowsMultiple ? 'checkbox' : 'radio'}
+          label={option.label}
+          isSelected={selectedValues.includes(option.value)}
+          onPress={() => onPress(option.value)}
+        />
+      ))}
     </View>
   );
 }
 
-const useStyles = createStyleHook(({colors}) => ({
+const styles = StyleSheet.create({
   group: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm},
-  target: {justifyContent: 'center'},
-  chip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: 7,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    borderRadius: RADII.pill,
-  },
-  selectedChip: {
-    borderColor: colors.primary,
-    backgroundColor: colors.primaryContainer,
-  },
-}));
+});

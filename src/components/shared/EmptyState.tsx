@@ -7,7 +7,7 @@ import {
   type Tone,
 } from '../../theme';
 import {AppIcon, type IconName} from './AppIcon';
-import {AppText} from './AppText';
+import {Headline} from './Headline';
 
 const RING_SIZE = 100;
 
@@ -33,20 +33,7 @@ export function EmptyState({
       <View style={styles.ring}>
         <AppIcon name={icon} size={48} color={tone} />
       </View>
-      <View aria-live="polite" style={styles.text}>
-        <AppText
-          role="heading"
-          variant="title"
-          align="center"
-          style={styles.title}>
-          {title}
-        </AppText>
-        {message ? (
-          <AppText variant="secondary" color="onSurfaceVariant" align="center">
-            {message}
-          </AppText>
-        ) : null}
-      </View>
+      <Headline title={title} message={message} />
       {children ? <View style={styles.actions}>{children}</View> : null}
     </View>
   );
@@ -73,7 +60,5 @@ const useStyles = createStyleHook(({colors}) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  title: {maxWidth: 272, alignSelf: 'center'},
-  text: {gap: SPACING.sm},
   actions: {gap: SPACING.sm},
 }));

@@ -51,21 +51,24 @@ export function ListRow({
         {thumbnailOverlay}
       </View>
       <View style={styles.body}>
-        <View style={styles.summary}>
-          <View style={styles.text}>
-            <AppText variant="bodyStrong" numberOfLines={2}>
+        <View>
+          <View style={styles.titleRow}>
+            <AppText
+              variant="bodyStrong"
+              numberOfLines={2}
+              style={styles.title}>
               {title}
             </AppText>
-            {subtitle ? (
-              <AppText
-                variant="caption"
-                color="onSurfaceVariant"
-                numberOfLines={2}>
-                {subtitle}
-              </AppText>
-            ) : null}
+            {trailing}
           </View>
-          {trailing}
+          {subtitle ? (
+            <AppText
+              variant="caption"
+              color="onSurfaceVariant"
+              numberOfLines={2}>
+              {subtitle}
+            </AppText>
+          ) : null}
         </View>
         <View style={styles.tags}>{tags}</View>
       </View>
@@ -90,7 +93,13 @@ const useStyles = createStyleHook(({colors}) => ({
   highlightedRow: {backgroundColor: colors.primaryContainer},
   stripe: {position: 'absolute', top: 0, bottom: 0, left: 0, width: 3},
   body: {flex: 1, gap: SPACING.sm},
-  summary: {flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm},
-  text: {flex: 1},
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    columnGap: SPACING.sm,
+  },
+  // A trailing value that would leave the title less than its basis wraps below it.
+  title: {flexGrow: 1, flexBasis: 100},
   tags: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs},
 }));

@@ -3,6 +3,7 @@ import {useContext, type ReactElement, type ReactNode} from 'react';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {CONTENT_COLUMN, createStyleHook, SPACING} from '../../theme';
+import {SnackbarOutlet} from './SnackbarProvider';
 
 interface ScreenProps {
   /** Fixed above the content, usually a `ScreenHeader`. It must cover the top inset. */
@@ -42,25 +43,29 @@ export function Screen({
         },
       ]}>
       {header}
-      {isScrollable ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[
-            styles.scrollContent,
-            {paddingBottom: SPACING.xxl + contentBottomInset},
-          ]}>
-          {children}
-        </ScrollView>
-      ) : (
-        <View
-          style={[
-            styles.fixedContent,
-            !isFullWidth && CONTENT_COLUMN,
-            {paddingBottom: contentBottomInset},
-          ]}>
-          {children}
-        </View>
-      )}
+      <View style={styles.body}>
+        {isScrollable ? (
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              styles.scrollContent,
+              {paddingBottom: SPACING.xxl + contentBottomInset},
+            ]}>
+            {children}
+          </ScrollView>
+        ) : (
+          <View
+            style={[
+              styles.body,
+              !isFullWidth && CONTENT_COLUMN,
+              {paddingBottom: contentBottomInset},
+            ]}>
+            {children}
+          </View>
+        )}
+        <SnackbarOutlet bottomInset={contentBottomInset} />
+      </View>
       {footer ? (
         <View style={[styles.footerBar, {paddingBottom: bottomInset}]}>
           <View style={styles.footerContent}>{footer}</View>
@@ -78,7 +83,7 @@ const useStyles = createStyleHook(({colors}) => ({
     gap: SPACING.xl,
     padding: SPACING.lg,
   },
-  fixedContent: {flex: 1},
+  body: {flex: 1},
   footerBar: {
     backgroundColor: colors.surface,
     borderTopWidth: StyleSheet.hairlineWidth,

@@ -1,7 +1,12 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {CONTENT_COLUMN, createStyleHook, SPACING} from '../../theme';
+import {
+  CONTENT_COLUMN,
+  createStyleHook,
+  MAX_FONT_SCALE,
+  SPACING,
+} from '../../theme';
 import {AppIconButton} from './AppIconButton';
 import {AppText} from './AppText';
 import type {PressHandler} from './useSinglePress';
@@ -31,6 +36,7 @@ export function ScreenHeader({
           role="heading"
           variant={onBack ? 'header' : 'title'}
           numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={[styles.title, !onBack && styles.tabTitle]}>
           {title}
         </AppText>

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {TextInput, View} from 'react-native';
 import {
   createStyleHook,
@@ -27,8 +27,9 @@ export function SearchField({
 }: SearchFieldProps): ReactElement {
   const styles = useStyles();
   const {colors} = useAppTheme();
+  const [isFocused, setIsFocused] = useState(false);
   return (
-    <View style={styles.field}>
+    <View style={[styles.field, isFocused && styles.focusedField]}>
       <AppIcon name="magnify" size={20} />
       <TextInput
         role="searchbox"
@@ -37,6 +38,8 @@ export function SearchField({
         placeholderTextColor={colors.onSurfaceVariant}
         value={text}
         onChangeText={onChange}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
@@ -64,6 +67,10 @@ const useStyles = createStyleHook(({colors}) => ({
     borderRadius: RADII.control,
     backgroundColor: colors.surface,
   },
+  focusedField: {
+    borderColor: colors.primary,
+    boxShadow: `0 0 0 1px ${colors.primary}`,
+  },
   // A line height moves the text of a single-line input off centre on iOS.
   input: {
     flex: 1,
@@ -73,5 +80,7 @@ const useStyles = createStyleHook(({colors}) => ({
     fontFamily: FONT_FAMILIES.regular,
     fontSize: TYPOGRAPHY.body.fontSize,
     color: colors.onSurface,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
 }));

@@ -1,7 +1,10 @@
+import {useIsFocused} from '@react-navigation/native';
+import {noop} from 'es-toolkit';
 import {
   createContext,
   useCallback,
   useContext,
+  useEffect,
   useState,
   type ReactElement,
   type ReactNode,
@@ -10,50 +13,62 @@ import {StyleSheet} from 'react-native';
 import {Snackbar} from 'react-native-paper';
 import {CONTENT_COLUMN, RADII} from '../../theme';
 
-/** Clears the tab bar and a screen's footer. */
-const BOTTOM_OFFSET = 72;
-
 type ShowSnackbar = (message: string) => void;
 
-const SnackbarContext = createContext<ShowSnackbar | null>(null);
+const ShowSnackbarContext = createContext<ShowSnackbar | null>(null);
+const SnackbarMessageContext = createContext<string | null>(null);
 
 export function SnackbarProvider({
   children,
 }: {
   children: ReactNode;
 }): ReactElement {
-  const [snackbar, setSnackbar] = useState({
-    key: 0,
-    message: '',
-    isVisible: false,
-  });
-  // A new key remounts the snackbar, which restarts its timeout.
+  // The object's identity restarts the timeout when a message repeats.
+  const [snackbar, setSnackbar] = useState<{message: string} | null>(null);
   const showSnackbar = useCallback<ShowSnackbar>(
-    message =>
-      setSnackbar(({key}) => ({key: key + 1, message, isVisible: true})),
+    message => setSnackbar({message}),
     [],
   );
+  useEffect(() => {
+    if (snackbar !== null) {
+      const timeout = setTimeout(
+        () => setSnackbar(null),
+        Snackbar.DURATION_SHORT,
+      );
+      return () => clearTimeout(timeout);
+    }
+  }, [snackbar]);
   return (
-    <SnackbarContext value={showSnackbar}>
-      {children}
-      <Snackbar
-        key={snackbar.key}
-        visible={snackbar.isVisible}
-        duration={Snackbar.DURATION_SHORT}
-        onDismiss={() =>
-          setSnackbar(current => ({...current, isVisible: false}))
-        }
-        wrapperStyle={styles.wrapper}
-        style={styles.snackbar}>
-        {snackbar.message}
-      </Snackbar>
-    </SnackbarContext>
+    <ShowSnackbarContext value={showSnackbar}>
+      <SnackbarMessageContext value={snackbar?.message ?? null}>
+        {children}
+      </SnackbarMessageContext>
+    </ShowSnackbarContext>
   );
 }
 
-/** Returns a function that shows a brief message at the bottom of the screen. */
+/** Shows the current message at the bottom of its parent while its screen has focus. */
+export function SnackbarOutlet({
+  bottomInset,
+}: {
+  bottomInset: number;
+}): ReactElement | null {
+  const message = useContext(SnackbarMessageContext);
+  return useIsFocused() && message !== null ? (
+    <Snackbar
+      visible
+      duration={Infinity}
+      onDismiss={noop}
+      wrapperStyle={[styles.wrapper, {paddingBottom: bottomInset}]}
+      style={styles.snackbar}>
+      {message}
+    </Snackbar>
+  ) : null;
+}
+
+/** Returns a function that shows a brief message above the screen's footer. */
 export function useSnackbar(): ShowSnackbar {
-  const showSnackbar = useContext(SnackbarContext);
+  const showSnackbar = useContext(ShowSnackbarContext);
   if (showSnackbar === null) {
     throw new Error('useSnackbar requires a SnackbarProvider ancestor');
   }
@@ -61,6 +76,6 @@ export function useSnackbar(): ShowSnackbar {
 }
 
 const styles = StyleSheet.create({
-  wrapper: {...CONTENT_COLUMN, bottom: BOTTOM_OFFSET},
+  wrapper: CONTENT_COLUMN,
   snackbar: {borderRadius: RADII.control},
 });

@@ -1,7 +1,7 @@
 import {useRef} from 'react';
 
 /** Slightly above the double-tap timeout of Android (300 ms) and iOS (350 ms). */
-const DOUBLE_TAP_INTERVAL_MS = 400;
+export const DOUBLE_TAP_INTERVAL_MS = 400;
 
 export type PressHandler = () => unknown;
 

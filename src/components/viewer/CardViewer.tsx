@@ -3,12 +3,13 @@ import {useState, type ReactElement} from 'react';
 import {useImageUri} from '../../hooks/useImageUri';
 import type {ViewerOverlay, ViewerTarget} from '../../navigation/routes';
 import {CARD_ASPECT_RATIO} from '../../theme';
-import {getSideImageId, SIDE_LABELS} from '../../utils/sides';
+import {getAspectRatio, getSideImageId, SIDE_LABELS} from '../../utils/sides';
 import {CenteringOverlay} from '../report/CenteringOverlay';
 import {DefectOverlay} from '../report/DefectOverlay';
-import {AppButton, Screen, ScreenHeader, SegmentedControl} from '../shared';
+import {Screen, ScreenHeader, SegmentedControl} from '../shared';
 import {DefectStepper} from './DefectStepper';
 import {MissingImage} from './MissingImage';
+import {SideSwitchButton} from './SideSwitchButton';
 import {ZoomableImage} from './ZoomableImage';
 
 const OVERLAY_OPTIONS: readonly {value: ViewerOverlay; label: string}[] = [
@@ -56,7 +57,6 @@ export function CardViewer({
   };
 
   const {side} = focus;
-  const otherSide = side === 'front' ? 'back' : 'front';
   const images = report ?? card;
   const uri = useImageUri(getSideImageId(images, side));
   const geometry = report?.geometry[side];
@@ -71,11 +71,9 @@ export function CardViewer({
           onBack={onClose}
           actions={
             images.backImageId !== null && (
-              <AppButton
-                variant="text"
-                icon="flip-horizontal"
-                label={`Show ${otherSide}`}
-                onPress={() => setFocus({side: otherSide})}
+              <SideSwitchButton
+                side={side}
+                onChange={nextSide => setFocus({side: nextSide})}
               />
             )
           }
@@ -107,19 +105,16 @@ export function CardViewer({
           key={side}
           uri={uri}
           label={`${SIDE_LABELS[side]} of ${card.subjectName}`}
-          aspectRatio={
-            geometry
-              ? geometry.imageWidthPixels / geometry.imageHeightPixels
-              : CARD_ASPECT_RATIO
-          }
+          aspectRatio={geometry ? getAspectRatio(geometry) : CARD_ASPECT_RATIO}
           focusRegion={focus.region ?? null}>
           {overlay === 'centering' && geometry && (
             <CenteringOverlay lines={geometry.centeringLines} />
           )}
-          {overlay === 'defects' && (
+          {overlay === 'defects' && geometry && (
             <DefectOverlay
               defects={defects}
               side={side}
+              geometry={geometry}
               onSelect={selectDefect}
             />
           )}

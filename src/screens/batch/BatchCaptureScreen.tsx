@@ -1,27 +1,19 @@
 import type {ReactElement} from 'react';
-import {Image, StyleSheet} from 'react-native';
-import {SafeAreaView} from 'react-native-safe-area-context';
 import {ANALYSIS_KIND_LABELS} from '../../components/analyzing/jobStatus';
 import {PairPreviewDialog} from '../../components/batch/PairPreviewDialog';
 import {RecentScanStrip} from '../../components/batch/RecentScanStrip';
 import {
   CaptureControls,
+  RetakeFrontControl,
   SideControl,
 } from '../../components/capture/CaptureControls';
-import {CaptureHeader} from '../../components/capture/CaptureHeader';
-import {CardViewfinder} from '../../components/capture/CardViewfinder';
-import {
-  AppIcon,
-  LightStatusBar,
-  Notice,
-  OfflineBanner,
-} from '../../components/shared';
+import {CaptureFrame} from '../../components/capture/CaptureFrame';
+import {AppIcon} from '../../components/shared';
 import {useBatchCapture} from '../../hooks/batch/useBatchCapture';
 import {useCardCamera} from '../../hooks/capture/useCardCamera';
 import {useUnreservedCredits} from '../../hooks/useCreditsLeft';
 import {useBatch} from '../../hooks/useScans';
 import type {StackScreenProps} from '../../navigation/routes';
-import {FIXED_COLORS, SPACING} from '../../theme';
 import {formatCount} from '../../utils/formatters';
 
 export function BatchCaptureScreen({
@@ -40,20 +32,12 @@ export function BatchCaptureScreen({
       : ANALYSIS_KIND_LABELS[kind];
 
   return (
-    <SafeAreaView style={styles.screen}>
-      <LightStatusBar />
-      <CaptureHeader
-        title={`${frontPhoto ? 'Back' : 'Front'} of card ${(batch?.scans.length ?? 0) + 1}`}
-        subtitle={subtitle}
-        camera={camera}
-        onClose={navigation.goBack}
-      />
-      <OfflineBanner />
-      <CardViewfinder camera={camera}>
-        {errorMessage !== null && (
-          <Notice tone="error" message={errorMessage} style={styles.error} />
-        )}
-      </CardViewfinder>
+    <CaptureFrame
+      title={`${frontPhoto ? 'Back' : 'Front'} of card ${(batch?.scans.length ?? 0) + 1}`}
+      subtitle={subtitle}
+      camera={camera}
+      errorMessage={errorMessage}
+      hasUnsubmittedPhoto={Boolean(frontPhoto)}>
       <RecentScanStrip
         batch={batch}
         hint={
@@ -68,15 +52,11 @@ export function BatchCaptureScreen({
         onTakePhoto={() => capture.addCameraPhoto(camera.takePhoto)}
         onOpenLibrary={capture.addLibraryPhotos}>
         {frontPhoto ? (
-          <SideControl
-            label="Retake front"
+          <RetakeFrontControl
+            uri={frontPhoto.uri}
             isDisabled={isBusy}
-            onPress={capture.discardFront}>
-            <Image
-              source={{uri: frontPhoto.uri}}
-              style={StyleSheet.absoluteFill}
-            />
-          </SideControl>
+            onPress={capture.discardFront}
+          />
         ) : (
           <SideControl
             label="Review"
@@ -95,16 +75,6 @@ export function BatchCaptureScreen({
           onCancel={capture.cancelPairs}
         />
       )}
-    </SafeAreaView>
+    </CaptureFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  screen: {flex: 1, backgroundColor: FIXED_COLORS.photoBackground},
-  error: {
-    position: 'absolute',
-    left: SPACING.lg,
-    right: SPACING.lg,
-    bottom: SPACING.md,
-  },
-});

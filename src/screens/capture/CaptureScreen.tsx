@@ -1,22 +1,15 @@
 import type {ReactElement} from 'react';
-import {Image, StyleSheet, View} from 'react-native';
-import {SafeAreaView} from 'react-native-safe-area-context';
+import {StyleSheet, View} from 'react-native';
 import {
   CaptureControls,
-  SideControl,
+  RetakeFrontControl,
 } from '../../components/capture/CaptureControls';
-import {CaptureHeader} from '../../components/capture/CaptureHeader';
-import {CardViewfinder} from '../../components/capture/CardViewfinder';
-import {
-  AppButton,
-  AppText,
-  LightStatusBar,
-  Notice,
-} from '../../components/shared';
+import {CaptureFrame} from '../../components/capture/CaptureFrame';
+import {AppButton, AppText} from '../../components/shared';
 import {useCardCamera} from '../../hooks/capture/useCardCamera';
 import {useCardCapture} from '../../hooks/capture/useCardCapture';
 import type {StackScreenProps} from '../../navigation/routes';
-import {CONTENT_COLUMN, FIXED_COLORS, SPACING} from '../../theme';
+import {CONTENT_COLUMN, SPACING} from '../../theme';
 
 const STEP_TEXTS = {
   front: {
@@ -54,19 +47,14 @@ export function CaptureScreen({
   const isCameraReady = camera.state === 'ready';
 
   return (
-    <SafeAreaView style={styles.screen}>
-      <LightStatusBar />
-      <CaptureHeader
-        title={texts.title}
-        subtitle={texts.subtitles[params.kind]}
-        camera={camera}
-        onClose={navigation.goBack}
-      />
-      <CardViewfinder camera={camera}>
-        {errorMessage !== null && (
-          <Notice tone="error" message={errorMessage} style={styles.error} />
-        )}
-      </CardViewfinder>
+    <CaptureFrame
+      title={texts.title}
+      subtitle={texts.subtitles[params.kind]}
+      camera={camera}
+      errorMessage={errorMessage}
+      hasUnsubmittedPhoto={Boolean(
+        params.frontImageId ? backPhoto : frontPhoto,
+      )}>
       <View style={styles.prompt}>
         {canSubmit && !isBusy ? (
           <AppButton
@@ -87,29 +75,18 @@ export function CaptureScreen({
         onTakePhoto={() => capture.addCameraPhoto(camera.takePhoto)}
         onOpenLibrary={capture.addLibraryPhotos}>
         {frontPhoto && (
-          <SideControl
-            label="Retake front"
+          <RetakeFrontControl
+            uri={frontPhoto.uri}
             isDisabled={isBusy}
-            onPress={capture.discardPhotos}>
-            <Image
-              source={{uri: frontPhoto.uri}}
-              style={StyleSheet.absoluteFill}
-            />
-          </SideControl>
+            onPress={capture.discardPhotos}
+          />
         )}
       </CaptureControls>
-    </SafeAreaView>
+    </CaptureFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: {flex: 1, backgroundColor: FIXED_COLORS.photoBackground},
-  error: {
-    position: 'absolute',
-    left: SPACING.lg,
-    right: SPACING.lg,
-    bottom: SPACING.md,
-  },
   prompt: {
     ...CONTENT_COLUMN,
     minHeight: 60,

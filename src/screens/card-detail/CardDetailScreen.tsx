@@ -80,7 +80,7 @@ export function CardDetailScreen({
       {card && reports ? (
         <>
           <LinkEmailOffer />
-          <IdentificationBlock card={card} />
+          <IdentificationBlock card={card} report={reports[0]} />
           <ValueHistory card={card} />
           <OwnershipSection card={card} />
           {/* The key selects a new report when one arrives. */}

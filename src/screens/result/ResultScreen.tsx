@@ -1,12 +1,12 @@
 import {useState, type ReactElement} from 'react';
 import {CardFallback} from '../../components/cards/CardFallback';
 import {ExportCardButton} from '../../components/export/ExportCardButton';
+import {SaveCardsDialog} from '../../components/folders/SaveCardsDialog';
 import {IdentificationBlock} from '../../components/identification/IdentificationBlock';
 import {PriceBlock} from '../../components/pricing/PriceBlock';
 import {WorthGrading} from '../../components/pricing/WorthGrading';
 import {ReportView} from '../../components/report/ReportView';
 import {DiscardScanDialog} from '../../components/result/DiscardScanDialog';
-import {SaveCardDialog} from '../../components/result/SaveCardDialog';
 import {
   AppButton,
   ButtonRow,
@@ -98,7 +98,7 @@ export function ResultScreen({
               message={`These photos look like ${mismatchedSubjectName}, not ${card.subjectName}. If it's another card, discard this report.`}
             />
           ) : null}
-          <IdentificationBlock card={card} />
+          <IdentificationBlock card={card} report={report} />
           {report && <ReportView report={report} />}
           <WorthGrading card={card} report={report} />
           <PriceBlock cardId={cardId} />
@@ -107,8 +107,9 @@ export function ResultScreen({
         <CardFallback query={card ? reportsQuery : cardQuery} />
       )}
       {openDialog === 'save' && (
-        <SaveCardDialog
-          cardId={cardId}
+        <SaveCardsDialog
+          action="save"
+          cardIds={[cardId]}
           onSaved={() => navigation.replace('CardDetail', {cardId})}
           onClose={closeDialog}
         />

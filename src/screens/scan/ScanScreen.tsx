@@ -4,9 +4,9 @@ import {StyleSheet, View} from 'react-native';
 import {BatchRow} from '../../components/batch/BatchRow';
 import {ScanActions} from '../../components/scan/ScanActions';
 import {ScanHeader} from '../../components/scan/ScanHeader';
+import {ScanIntroduction} from '../../components/scan/ScanIntroduction';
 import {ScanRow} from '../../components/scan/ScanRow';
 import {
-  EmptyState,
   ErrorState,
   OfflineBanner,
   Screen,
@@ -45,13 +45,7 @@ export function ScanScreen({navigation}: TabScreenProps<'Scan'>): ReactElement {
           onRetry={query.refetch}
         />
       )}
-      {isEmpty && query.isSuccess && (
-        <EmptyState
-          icon="line-scan"
-          title="Ready to scan"
-          message="Identify and price any card for free. A full grade uses one credit."
-        />
-      )}
+      {isEmpty && query.isSuccess && <ScanIntroduction />}
       {!isEmpty && (
         <FlashList
           data={entries}

@@ -107,10 +107,7 @@ export function SupportScreen({
           />
         )}
       </Panel>
-      <UnsavedChangesGuard
-        hasChanges={form.formState.isDirty}
-        isSaved={false}
-      />
+      <UnsavedChangesGuard hasChanges={form.formState.isDirty} />
     </Screen>
   );
 }

@@ -142,7 +142,7 @@ export function findIdentityDoubt(card: Card): 'name' | 'printing' | null {
   return card.candidates.length > 0 ? 'printing' : null;
 }
 
-export const REVIEW_GROUPS = ['doubtful', 'ready', 'waiting'] as const;
+const REVIEW_GROUPS = ['doubtful', 'ready', 'waiting'] as const;
 export type ReviewGroup = (typeof REVIEW_GROUPS)[number];
 
 export function getReviewGroup(scan: Scan): ReviewGroup {

@@ -26,10 +26,14 @@ import {
 interface CardRow {
   document: string;
   report_grade: number | null;
+  is_owner_adjusted: number | null;
 }
 
-const SELECT_CARDS_SQL =
-  'SELECT document, report_grade FROM cards JOIN card_documents USING (id)';
+const CARD_COLUMNS_SQL = `document, report_grade, (
+  SELECT is_owner_adjusted FROM reports WHERE card_id = card_documents.id
+  ORDER BY created_at_ms DESC, rowid DESC LIMIT 1
+) AS is_owner_adjusted`;
+const SELECT_CARDS_SQL = `SELECT ${CARD_COLUMNS_SQL} FROM cards JOIN card_documents USING (id)`;
 
 type TotalsRow = Omit<CollectionTotals, 'totalValue'> & {totalCents: number};
 
@@ -43,7 +47,11 @@ function parseTotalsRow({totalCents, ...counts}: TotalsRow): CollectionTotals {
 }
 
 function parseCardRow(row: CardRow): CollectionCard {
-  return {...JSON.parse(row.document), latestGrade: row.report_grade};
+  return {
+    ...JSON.parse(row.document),
+    latestGrade: row.report_grade,
+    isLatestGradeOwnerAdjusted: row.is_owner_adjusted === 1,
+  };
 }
 
 /** One user's SQLite replica of the server's records. */
@@ -76,7 +84,7 @@ export class CollectionRepository {
     const orderTerms = createOrderTerms(sort);
     // The subquery sorts narrow rows, so that only the page's documents are read.
     const rows = await this.database.queryRows<CardRow>(
-      `SELECT document, report_grade FROM (
+      `SELECT ${CARD_COLUMNS_SQL} FROM (
         SELECT id, value_cents, report_grade, slab_grade, saved_at_ms, created_at_ms
         FROM cards WHERE ${condition.sql} ORDER BY ${orderTerms} LIMIT ? OFFSET ?
       ) CROSS JOIN card_documents USING (id) ORDER BY ${orderTerms}`,

@@ -99,6 +99,7 @@ export function createChangeStatements(changes: ChangeSet): SqlStatement[] {
         card_id: report.cardId,
         created_at_ms: Date.parse(report.createdAt),
         overall: report.overall,
+        is_owner_adjusted: Number(report.isOwnerAdjusted),
         document: JSON.stringify(report),
       })),
     ),

@@ -19,6 +19,7 @@ export interface CollectionSort {
 export type CollectionCard = Card & {
   /** The overall grade of the newest report. */
   latestGrade: number | null;
+  isLatestGradeOwnerAdjusted: boolean;
 };
 
 export interface CollectionTotals {

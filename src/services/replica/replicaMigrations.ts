@@ -41,6 +41,7 @@ export const REPLICA_MIGRATIONS: readonly Migration[] = [
         card_id TEXT NOT NULL,
         created_at_ms INTEGER NOT NULL,
         overall REAL NOT NULL,
+        is_owner_adjusted INTEGER NOT NULL,
         document TEXT NOT NULL
       )`,
       'CREATE INDEX reports_by_card ON reports (card_id, created_at_ms)',

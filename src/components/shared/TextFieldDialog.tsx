@@ -1,16 +1,11 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import type {TextInputProps} from 'react-native-paper';
 import {z} from 'zod';
 import {getErrorMessage} from '../../services/api/errors';
-import {
-  AppButton,
-  AppDialog,
-  ConfirmDialog,
-  FormTextField,
-  Notice,
-} from '../shared';
+import {FormDialog} from './FormDialog';
+import {FormTextField} from './FormTextField';
 
 interface TextFieldDialogProps<Value> {
   title: string;
@@ -32,7 +27,7 @@ interface TextFieldDialogProps<Value> {
   onClose: () => void;
 }
 
-/** Edits one value. It asks before discarding multi-line text. */
+/** Edits one value. */
 export function TextFieldDialog<Value>({
   title,
   label,
@@ -43,7 +38,6 @@ export function TextFieldDialog<Value>({
   onSave,
   onClose,
 }: TextFieldDialogProps<Value>): ReactElement {
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const {control, handleSubmit, setError, formState} = useForm<
     {text: string},
     unknown,
@@ -60,37 +54,16 @@ export function TextFieldDialog<Value>({
       setError('root', {message: getErrorMessage(error)}),
     ),
   );
-  const cancelEdit = (): void =>
-    isDirty && inputProps?.multiline ? setIsConfirmingDiscard(true) : onClose();
 
-  if (isConfirmingDiscard) {
-    return (
-      <ConfirmDialog
-        title="Discard your changes?"
-        message="What you typed hasn't been saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        isDestructive
-        onConfirm={onClose}
-        onCancel={() => setIsConfirmingDiscard(false)}
-      />
-    );
-  }
   return (
-    <AppDialog
+    <FormDialog
       title={title}
-      onDismiss={cancelEdit}
-      isDismissable={!isDirty}
-      actions={
-        <>
-          <AppButton variant="text" label="Cancel" onPress={cancelEdit} />
-          <AppButton
-            label={confirmLabel}
-            isLoading={isSubmitting}
-            onPress={saveText}
-          />
-        </>
-      }>
+      submitLabel={confirmLabel}
+      hasTypedText={isDirty}
+      isSubmitting={isSubmitting}
+      errorMessage={errors.root?.message}
+      onSubmit={saveText}
+      onCancel={onClose}>
       <FormTextField
         {...inputProps}
         control={control}
@@ -101,9 +74,6 @@ export function TextFieldDialog<Value>({
           inputProps?.multiline || isSubmitting ? undefined : () => saveText()
         }
       />
-      {errors.root?.message ? (
-        <Notice tone="error" message={errors.root.message} />
-      ) : null}
-    </AppDialog>
+    </FormDialog>
   );
 }

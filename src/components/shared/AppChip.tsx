@@ -1,29 +1,32 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {createStyleHook, RADII, SPACING} from '../../theme';
-import {AppIcon, AppText, Touchable} from '../shared';
+import {AppIcon} from './AppIcon';
+import {AppText} from './AppText';
+import {Touchable} from './Touchable';
 
-interface FilterChipProps {
+interface AppChipProps {
+  /** A "button" chip opens a list of choices. */
+  role: 'button' | 'checkbox' | 'radio';
   label: string;
-  isActive: boolean;
-  /** True for a chip that opens a list of choices; otherwise it is a toggle. */
-  hasChoices?: boolean;
+  isSelected: boolean;
   onPress: () => void;
 }
 
 /** Paper's Chip is 32 points high with no larger touch target. */
-export function FilterChip({
+export function AppChip({
+  role,
   label,
-  isActive,
-  hasChoices = false,
+  isSelected,
   onPress,
-}: FilterChipProps): ReactElement {
+}: AppChipProps): ReactElement {
   const styles = useStyles();
-  const color = isActive ? 'primary' : 'onSurface';
+  const color = isSelected ? 'primary' : 'onSurface';
+  const hasMenu = role === 'button';
   return (
     <Touchable
-      role={hasChoices ? 'button' : 'checkbox'}
-      aria-checked={hasChoices ? undefined : isActive}
+      role={role}
+      aria-checked={hasMenu ? undefined : isSelected}
       aria-label={label}
       isRepeatable
       onPress={onPress}
@@ -31,9 +34,12 @@ export function FilterChip({
       <View
         style={[
           styles.chip,
-          hasChoices && styles.menuChip,
-          isActive && styles.activeChip,
+          hasMenu && styles.menuChip,
+          isSelected && styles.selectedChip,
         ]}>
+        {isSelected && !hasMenu && (
+          <AppIcon name="check" size={16} color={color} />
+        )}
         <AppText
           variant="strong"
           color={color}
@@ -41,28 +47,29 @@ export function FilterChip({
           style={styles.label}>
           {label}
         </AppText>
-        {hasChoices && <AppIcon name="menu-down" size={20} color={color} />}
+        {hasMenu && <AppIcon name="menu-down" size={20} color={color} />}
       </View>
     </Touchable>
   );
 }
 
 const useStyles = createStyleHook(({colors}) => ({
-  target: {justifyContent: 'center'},
+  target: {maxWidth: 240, justifyContent: 'center'},
   chip: {
     minHeight: 36,
     flexDirection: 'row',
     alignItems: 'center',
+    gap: SPACING.xs,
     paddingHorizontal: 10,
     borderWidth: 1,
-    borderColor: colors.outlineVariant,
+    borderColor: colors.muted,
     borderRadius: RADII.pill,
     backgroundColor: colors.surface,
   },
-  menuChip: {paddingRight: SPACING.xs / 2},
-  activeChip: {
+  menuChip: {gap: 0, paddingRight: SPACING.xs / 2},
+  selectedChip: {
     borderColor: colors.primary,
     backgroundColor: colors.primaryContainer,
   },
-  label: {maxWidth: 160},
+  label: {flexShrink: 1},
 }));
