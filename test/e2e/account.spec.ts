@@ -1,19 +1,20 @@
-import type {Page} from '@playwright/test';
 import type {MailMessage} from '../../server/src/mail/Mailer';
 import {createTestAccount} from '../support/accountRequests';
 import type {TestServer} from '../support/startTestServer';
 import {
   expect,
   getButton,
+  getDialogButton,
+  getField,
   getHeading,
   getVisibleText,
   goBack,
-  saveScreenshots,
+  openAccountTab,
   startAnonymously,
+  startWithUsedGrades,
   submitSampleCard,
   test,
 } from './support';
-import {openAccountTab, startWithUsedGrades} from './support/accountActions';
 
 const messages: MailMessage[] = [];
 test.use({
@@ -32,27 +33,21 @@ async function receiveMessage(server: TestServer) {
   return messages.pop()!;
 }
 
-function getField(page: Page, label: string) {
-  return page.getByLabel(label, {exact: true}).filter({visible: true});
-}
-
 test('an anonymous user is offered an e-mail after the first save and before signing out', async ({
   page,
 }) => {
   await startAnonymously(page);
   await submitSampleCard(page, 'identify');
   await getButton(page, 'Save to collection').click();
-  await getButton(page.getByRole('dialog'), 'Save').click();
+  await getDialogButton(page, 'Save').click();
   const offer = getButton(page, /^Link an e-mail/);
   await expect(offer).toBeVisible();
-  await saveScreenshots(page, 'link-email-offer');
   await getButton(page, 'Not now').click();
   await expect(offer).toBeHidden();
 
   await goBack(page);
   await openAccountTab(page);
   await getButton(page, 'Sign out').click();
-  await saveScreenshots(page, 'sign-out');
   await getButton(page, 'Link an e-mail first').click();
   await getField(page, 'E-mail').fill(' Sam@Example.com');
   await getField(page, 'Password').fill('correct horse');
@@ -74,17 +69,14 @@ test("a forgotten password is reset by code, and the anonymous user's card follo
   await getField(page, 'Password').fill('wrong');
   await getButton(page, 'Sign in').click();
   await expect(page.getByRole('alert')).toContainText("don't match");
-  await saveScreenshots(page, 'account-sign-in');
 
   await getButton(page, 'Forgot password?').click();
-  await saveScreenshots(page, 'password-reset-request');
   await getButton(page, 'Send code').click();
   await expect(getHeading(page, 'Check your e-mail')).toBeVisible();
   await getField(page, 'Code').fill(
     (await receiveMessage(server)).text.match(/\d{8}/)![0],
   );
   await getField(page, 'New password').fill('a new password');
-  await saveScreenshots(page, 'password-reset');
   await getButton(page, 'Save password').click();
 
   await openAccountTab(page);
@@ -101,7 +93,6 @@ test('changing the password keeps the session, and a revoked session returns to 
   expectedConsoleErrors.push(/status of 401/);
   await page.goto('/');
   await expect(getButton(page, 'Forgot password?')).toBeVisible();
-  await saveScreenshots(page, 'sign-in');
   await getButton(page, 'Create an account').click();
   await getField(page, 'E-mail').fill('sam@example.com');
   await getField(page, 'Password').fill('correct horse');
@@ -131,7 +122,6 @@ test('a support message is validated, guarded and delivered', async ({
   await getField(page, 'Message').fill('My card is from 1987, not 1986.');
   await getButton(page, 'Send message').click();
   await expect(page.getByRole('alert')).toHaveText('Enter a subject.');
-  await saveScreenshots(page, 'support');
   await goBack(page);
   await getButton(page, 'Keep editing').click();
   await getField(page, 'Subject').fill('Wrong year');
@@ -141,7 +131,6 @@ test('a support message is validated, guarded and delivered', async ({
   await expect(
     getVisibleText(page, "We'll reply to sam@example.com."),
   ).toBeVisible();
-  await saveScreenshots(page, 'support-sent');
   expect(await receiveMessage(server)).toMatchObject({
     subject: '[NORMAL] Wrong year',
     text: expect.stringContaining('from 1987'),
@@ -156,19 +145,15 @@ test('deleting the account explains the renewal, asks, and removes the user', as
 }) => {
   await startWithUsedGrades(page, server, 1);
   await openAccountTab(page);
-  await saveScreenshots(page, 'account');
   await getButton(page, 'Privacy').click();
   await expect(getHeading(page, 'Your photos')).toBeVisible();
-  await saveScreenshots(page, 'privacy');
   await goBack(page);
   await getButton(page, 'Delete account').scrollIntoViewIfNeeded();
-  await saveScreenshots(page, 'account-end');
   await getButton(page, 'Delete account').click();
   await expect(getVisibleText(page, "doesn't stop the payments")).toBeVisible();
   await expect(getButton(page, 'Open store subscriptions')).toBeVisible();
-  await saveScreenshots(page, 'delete-account');
   await getButton(page, 'Delete my account').click();
-  await getButton(page.getByRole('dialog'), 'Delete').click();
+  await getDialogButton(page, 'Delete').click();
 
   await expect(getButton(page, 'Start without an account')).toBeVisible();
   await expect(

@@ -8,7 +8,6 @@ import {
   getVisibleText,
   openCapture,
   pickOwnPhotos,
-  saveScreenshots,
   startAnonymously,
   takePhoto,
   test,
@@ -43,14 +42,11 @@ test('uploads camera photos at full resolution, after a retake of the front', as
 
   await takePhoto(page, camera, 'fantasy-front');
   await expect(getHeading(page, 'Crop the front')).toBeVisible();
-  await saveScreenshots(page, 'capture-crop');
   await getButton(page, 'Retake').click();
-  await saveScreenshots(page, 'capture-front');
   await takePhoto(page, camera, 'fantasy-front');
   await acceptCrop(page, 'front');
   await expect(getHeading(page, 'Back of card')).toBeVisible();
   await expect(getButton(page, 'Identify now')).toBeHidden();
-  await saveScreenshots(page, 'capture-back');
   await takePhoto(page, camera, 'fantasy-back');
   await acceptCrop(page, 'back');
 
@@ -67,10 +63,8 @@ test('refuses a short side under 1000 px, before and after the crop', async ({
   await openCapture(page, 'grade');
   await pickOwnPhotos(page, await createPhotoFile('small.jpg', 999, 1400));
   await expect(getVisibleText(page, TOO_SMALL_MESSAGE)).toBeVisible();
-  await saveScreenshots(page, 'capture-too-small');
 
   await getButton(page, 'Library').click();
-  await saveScreenshots(page, 'capture-library');
   await getButton(page, 'Mateo Calloway, front').click();
   await page.getByRole('slider', {name: 'Zoom'}).fill('2');
   await expect(getVisibleText(page, TOO_SMALL_MESSAGE)).toBeHidden();

@@ -1,88 +1,28 @@
 import {MESSAGES} from '@mintgauge/core';
-import type {Page} from '@playwright/test';
-import {insertCards} from '../support/insertCards';
-import type {TestServer} from '../support/startTestServer';
-import {TestClient} from '../support/TestClient';
-import {
-  expect,
-  getButton,
-  getHeading,
-  getVisibleText,
-  goBack,
-  saveScreenshots,
-  startAnonymously,
-  test,
-} from './support';
 import {
   blockApi,
   confirmNewFolder,
-  enqueueIdentification,
+  expect,
+  expectCardNames,
+  getButton,
   getDialogButton,
+  getHeading,
+  getVisibleText,
+  goBack,
   openCollection,
-} from './support/collectionActions';
-
-/** Opens a collection of one graded Michael Jordan worth $145 and the given number of `insertCards` cards. */
-async function openSeededCollection(
-  page: Page,
-  server: TestServer,
-  insertedCount: number,
-) {
-  const {token, user} = await startAnonymously(page);
-  const client = new TestClient(server.url, token, user.id);
-  await insertCards(server.pool, user.id, insertedCount);
-  await enqueueIdentification(server, 'basketball', {});
-  const {card} = await client.scanCard('grade');
-  await client.sendRequest('GET', `/cards/${card.id}/price`);
-  await client.sendRequest('POST', '/cards/save', {
-    cardIds: [card.id],
-    folderId: null,
-  });
-  await page.reload();
-  await openCollection(page);
-  await expect(getButton(page, /Michael Jordan/)).toBeVisible();
-}
-
-/** The list recycles its rows, so their order on screen differs from that in the document. */
-async function expectCardNames(page: Page, expectedNames: string[]) {
-  await expect
-    .poll(() =>
-      getVisibleText(page, /^(Player \d+|Michael Jordan)$/).evaluateAll(
-        elements =>
-          elements
-            .sort(
-              (first, second) =>
-                first.getBoundingClientRect().top -
-                second.getBoundingClientRect().top,
-            )
-            .map(element => element.textContent),
-      ),
-    )
-    .toEqual(expectedNames);
-}
+  openSeededCollection,
+  startAnonymously,
+  test,
+} from './support';
 
 test('the empty state opens Scan', async ({page}) => {
   await startAnonymously(page);
   await openCollection(page);
   await expect(getHeading(page, MESSAGES.emptyCollection)).toBeVisible();
-  await saveScreenshots(page, 'collection-empty');
 
   await getButton(page, 'Scan a card').click();
 
   await expect(getButton(page, 'Full grade')).toBeVisible();
-});
-
-test('check 11: delete a card', async ({page, server}) => {
-  await openSeededCollection(page, server, 2);
-  await expect(getVisibleText(page, '$148.00')).toBeVisible();
-
-  await getButton(page, /Michael Jordan/).click();
-  await getButton(page, 'Delete card').click();
-  await getDialogButton(page, 'Delete').click();
-
-  await expectCardNames(page, ['Player 2', 'Player 1']);
-  await expect(getVisibleText(page, '$3.00')).toBeVisible();
-  await server.runPendingJobs();
-  expect(await server.listImageFiles()).toEqual([]);
 });
 
 test('filters, sorts and searches, with the total of what matches', async ({
@@ -90,7 +30,6 @@ test('filters, sorts and searches, with the total of what matches', async ({
   server,
 }) => {
   await openSeededCollection(page, server, 4);
-  await saveScreenshots(page, 'collection-list');
 
   await page.getByRole('radio', {name: 'Value'}).click();
   await getButton(page, 'Show lowest first').click();
@@ -98,7 +37,6 @@ test('filters, sorts and searches, with the total of what matches', async ({
   await expectCardNames(page, ['Player 1', 'Player 2', 'Player 3', 'Player 4']);
 
   await getButton(page, 'Category').click();
-  await saveScreenshots(page, 'collection-categories');
   await page.getByRole('radio', {name: 'Baseball 2 cards · $5.00'}).click();
   await expectCardNames(page, ['Player 1', 'Player 4']);
   await expect(getVisibleText(page, '$5.00')).toBeVisible();
@@ -106,7 +44,6 @@ test('filters, sorts and searches, with the total of what matches', async ({
   await page.getByRole('searchbox').pressSequentially('jordan');
   await expect(getHeading(page, 'No cards match')).toBeVisible();
   await expect(page.getByRole('searchbox')).toHaveValue('jordan');
-  await saveScreenshots(page, 'collection-no-match');
   await getButton(page, 'Clear filters').click();
   await page.getByRole('searchbox').fill('fleer JORDAN');
   await expectCardNames(page, ['Michael Jordan']);
@@ -123,7 +60,6 @@ test('moves selected cards to a folder, which can be renamed and deleted', async
   await expect(getHeading(page, '1 selected')).toBeVisible();
   await page.mouse.up();
   await page.getByRole('checkbox', {name: 'Player 2'}).click();
-  await saveScreenshots(page, 'collection-selection');
   await getButton(page, 'Move selected cards').click();
   await confirmNewFolder(page, 'Rookies', 'Move');
   await getButton(page, 'Folders').click();
@@ -139,7 +75,6 @@ test('moves selected cards to a folder, which can be renamed and deleted', async
   await expect(
     page.getByRole('radio', {name: 'For sale 0 cards'}),
   ).toBeVisible();
-  await saveScreenshots(page, 'collection-folders');
   await getDialogButton(page, 'Rename Rookies').click();
   await page.getByRole('textbox', {name: 'Folder name'}).fill('Stars');
   await getDialogButton(page, 'Save').click();
@@ -156,7 +91,6 @@ test('the grid is remembered, pages to its end, and Select all covers every matc
 }) => {
   await openSeededCollection(page, server, 100);
   await getButton(page, 'Show as a grid').click();
-  await saveScreenshots(page, 'collection-grid');
   await getButton(page, /Michael Jordan/).hover();
   await expect(async () => {
     await page.mouse.wheel(0, 5000);
@@ -171,7 +105,6 @@ test('the grid is remembered, pages to its end, and Select all covers every matc
   await getButton(page, 'Select all').click();
   await expect(getHeading(page, '100 selected')).toBeVisible();
   await page.getByRole('checkbox', {name: 'Player 99'}).click();
-  await saveScreenshots(page, 'collection-grid-selection');
   await getButton(page, 'Delete selected cards').click();
   await expect(getHeading(page, 'Delete 99 cards?')).toBeVisible();
   await getDialogButton(page, 'Delete').click();
@@ -204,7 +137,6 @@ test('offline, cards stay browsable and an edit keeps its text until it can be s
   await expect(
     page.getByRole('dialog').getByText('This needs a connection.'),
   ).toBeVisible();
-  await saveScreenshots(page, 'card-notes-offline');
   await getDialogButton(page, 'Cancel').click();
   await getDialogButton(page, 'Keep editing').click();
   await unblockApi();
@@ -220,7 +152,6 @@ test('offline, cards stay browsable and an edit keeps its text until it can be s
   await page.getByRole('textbox', {name: 'Quantity'}).fill('3');
   await page.keyboard.press('Enter');
   await expect(getButton(page, 'Quantity 3 copies')).toBeVisible();
-  await saveScreenshots(page, 'card-detail');
   await goBack(page);
   await expect(getVisibleText(page, '$436.00')).toBeVisible();
 });

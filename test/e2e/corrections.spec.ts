@@ -3,12 +3,14 @@ import {cardIdentitySchema} from '@mintgauge/core';
 import {importCatalog} from '../../server/src/catalog/import/importCatalog';
 import {buildIdentification} from '../support/factories';
 import {
+  enqueueIdentification,
   expect,
   getButton,
+  getDialogButton,
   getHeading,
   getVisibleText,
   goBack,
-  saveScreenshots,
+  pickSamplePair,
   startAnonymously,
   submitSampleCard,
   test,
@@ -29,7 +31,6 @@ test('dragging a centering line stores a free report marked as adjusted', async 
   await page.mouse.move(x + width / 2 + 30, y + height / 2, {steps: 10});
   await page.mouse.up();
   await expect(getVisibleText(page, /^Left-right: 7\d\/2\d$/)).toBeVisible();
-  await saveScreenshots(page, 'adjust-centering');
 
   await goBack(page);
   await getButton(page, 'Keep editing').click();
@@ -64,7 +65,6 @@ test('choosing a candidate and editing the identification re-price the card with
   await submitSampleCard(page, 'identify');
 
   await expect(getHeading(page, 'Is it one of these?')).toBeVisible();
-  await saveScreenshots(page, 'result-candidates');
   await getButton(page, /Fleer Stickers/).click();
   await expect(getHeading(page, 'Is it one of these?')).toBeHidden();
   await expect.poll(readPricedCard).toMatchObject({set_name: 'Fleer Stickers'});
@@ -76,11 +76,9 @@ test('choosing a candidate and editing the identification re-price the card with
   await expect(
     getVisibleText(page, 'Enter a year such as 1999.'),
   ).toBeVisible();
-  await saveScreenshots(page, 'edit-identification');
   await yearInput.fill('1987');
   await page.getByRole('checkbox', {name: 'Autograph'}).click();
   await page.getByRole('radio', {name: 'Spanish'}).click();
-  await saveScreenshots(page, 'edit-identification-choices');
   // The button ignores a second tap within the double-tap interval.
   await expect(async () => {
     if (await getButton(page, 'Save changes').isVisible()) {
@@ -120,9 +118,47 @@ test('a catalog search result fills the identification form', async ({
     .getByRole('searchbox', {name: 'Search the catalog'})
     .pressSequentially('thornb');
   await expect(getButton(page, /Anders Thornby/)).toHaveCount(2);
-  await saveScreenshots(page, 'edit-identification-search');
   await getButton(page, /Larkspur Rookies/).click();
   await getButton(page, 'Save changes').click();
   await expect(getHeading(page, 'Anders Thornby')).toBeVisible();
   await expect(getVisibleText(page, /^Larkspur Rookies$/)).toBeVisible();
+});
+
+test("a regrade with another card's photos warns, and discarding it keeps the card", async ({
+  page,
+  server,
+}) => {
+  await startAnonymously(page);
+  await submitSampleCard(page, 'identify');
+  await getButton(page, 'Save to collection').click();
+  await getDialogButton(page, 'Save').click();
+  await enqueueIdentification(server, 'soccer', {
+    subjectName: 'Renata Valcourt',
+  });
+  await getButton(page, /^Grade this card/).click();
+  await pickSamplePair(page, 'Renata Valcourt');
+
+  await expect(
+    getVisibleText(
+      page,
+      'These photos look like Renata Valcourt, not Michael Jordan',
+    ),
+  ).toBeVisible();
+  await getButton(page, 'Discard').click();
+  await getDialogButton(page, 'Discard').click();
+  await expect(getButton(page, /^Grade this card/)).toBeVisible();
+});
+
+test('confirming a doubtful name removes its warning', async ({
+  page,
+  server,
+}) => {
+  await enqueueIdentification(server, 'soccer', {confidence: 0.4});
+  await startAnonymously(page);
+  await submitSampleCard(page, 'identify');
+
+  await getButton(page, 'The name is right').click();
+
+  await expect(getVisibleText(page, 'The name was hard to read')).toBeHidden();
+  await expect(getHeading(page, 'Michael Jordan')).toBeVisible();
 });

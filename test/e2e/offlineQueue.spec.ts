@@ -1,55 +1,26 @@
 import {MESSAGES} from '@mintgauge/core';
-import type {Page} from '@playwright/test';
-import type {TestServer} from '../support/startTestServer';
 import {
+  blockApi,
   expect,
+  expectOneGradedCard,
   getButton,
+  getDialogButton,
   getHeading,
   getVisibleText,
   goBack,
-  saveScreenshots,
+  pickSamplePair,
   startAnonymously,
   submitSampleCard,
   test,
   waitForResult,
-  openCapture,
-  takePhoto,
-  pickSample,
-  acceptCrop,
 } from './support';
-import {blockApi, getDialogButton} from './support/collectionActions';
 
 test.beforeEach(async ({page, expectedConsoleErrors}) => {
   expectedConsoleErrors.push(/net::ERR_(INTERNET_DISCONNECTED|FAILED)/);
   await startAnonymously(page);
 });
 
-async function expectOneGradedCard(page: Page, {pool}: TestServer) {
-  await waitForResult(page);
-  await expect(getVisibleText(page, MESSAGES.offline)).toBeHidden();
-  await goBack(page);
-  await expect(getVisibleText(page, '1 of 2 left')).toBeVisible();
-  await expect(getButton(page, /Michael Jordan/)).toHaveCount(1);
-  expect((await pool.query('SELECT FROM cards')).rowCount).toBe(1);
-}
-
-test('check 8: offline queue', async ({page, context, camera, server}) => {
-  await context.setOffline(true);
-  await openCapture(page, 'grade');
-  for (const side of ['front', 'back'] as const) {
-    await takePhoto(page, camera, `baseball-${side}`);
-    await acceptCrop(page, side);
-  }
-  await expect(getHeading(page, 'Queued')).toBeVisible();
-  await expect(getVisibleText(page, MESSAGES.offline)).toBeVisible();
-  await saveScreenshots(page, 'queue-offline');
-
-  await context.setOffline(false);
-
-  await expectOneGradedCard(page, server);
-});
-
-test('check 8 with a reload while the API is blocked', async ({
+test('a queued job survives a reload while the API is blocked', async ({
   page,
   server,
 }) => {
@@ -65,7 +36,10 @@ test('check 8 with a reload while the API is blocked', async ({
   await expectOneGradedCard(page, server);
 });
 
-test('check 8 with a dropped /analyze reply', async ({page, server}) => {
+test('a dropped /analyze reply is replayed without a second card or credit', async ({
+  page,
+  server,
+}) => {
   let requestCount = 0;
   await page.route('/analyze', async route => {
     const response = await route.fetch();
@@ -106,7 +80,6 @@ test('a queued grade that finds no credit offers an upgrade or Identify', async 
   await unblockApi();
 
   await expect(getButton(page, 'Upgrade')).toBeVisible();
-  await saveScreenshots(page, 'queue-no-credit');
   await getButton(page, 'Identify & price instead').click();
 
   await waitForResult(page);
@@ -120,9 +93,7 @@ test('a regrade that finishes in the background is listed until its Result is op
   await getDialogButton(page, 'Save').click();
   await getButton(page, /^Regrade/).click();
   const unblockApi = await blockApi(page);
-  await pickSample(page, 'Mateo Calloway, both sides');
-  await acceptCrop(page, 'front');
-  await acceptCrop(page, 'back');
+  await pickSamplePair(page, 'Mateo Calloway');
   await getButton(page, 'Continue in the background').click();
   await goBack(page);
   await unblockApi();

@@ -1,6 +1,7 @@
 import {expect, type Page} from '@playwright/test';
 import {TestClient} from '../../support/TestClient';
-import {getHeading, getVisibleText, startAnonymously} from './appActions';
+import {startAnonymously} from './appActions';
+import {getButton, getHeading, getVisibleText} from './locators';
 
 /** Opens the app as a new anonymous user who has graded `gradeCount` cards. Returns that user's API client. */
 export async function startWithUsedGrades(
@@ -23,4 +24,9 @@ export async function startWithUsedGrades(
 export async function openAccountTab(page: Page) {
   await page.getByRole('tab', {name: 'Account'}).click();
   await expect(getHeading(page, 'Account')).toBeVisible();
+}
+
+export async function completePurchase(page: Page, buttonName: string) {
+  await getButton(page, buttonName).click();
+  await getButton(page, 'Complete purchase').click();
 }

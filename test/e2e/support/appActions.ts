@@ -1,28 +1,16 @@
 import type {AnalysisKind} from '@mintgauge/core';
-import {
-  expect,
-  type FileChooser,
-  type Locator,
-  type Page,
-} from '@playwright/test';
+import {expect, type FileChooser, type Page} from '@playwright/test';
 import {
   getSamplePhotoPath,
   type SamplePhotoName,
 } from '../../../dev/samples/samplePhotos';
 import type {FakeCamera} from './FakeCamera';
-
-export function getButton(scope: Page | Locator, name: string | RegExp) {
-  return scope.getByRole('button', {name, exact: true});
-}
-
-export function getHeading(page: Page, name: string) {
-  return page.getByRole('heading', {name, exact: true});
-}
-
-/** Screens below the top of the stack stay in the document, hidden. */
-export function getVisibleText(page: Page, text: string | RegExp) {
-  return page.getByText(text).filter({visible: true});
-}
+import {
+  getButton,
+  getDialogButton,
+  getHeading,
+  getVisibleText,
+} from './locators';
 
 /** Opens the app as a new anonymous user, on the Scan tab. Returns the session for API calls as that user. */
 export async function startAnonymously(
@@ -58,10 +46,30 @@ export async function takePhoto(
   await getButton(page, 'Take photo').click();
 }
 
+/** Starts on Capture, and photographs and accepts the front and the back. */
+export async function takePhotoPair(
+  page: Page,
+  camera: FakeCamera,
+  frontName: SamplePhotoName,
+  backName: SamplePhotoName,
+) {
+  await takePhoto(page, camera, frontName);
+  await acceptCrop(page, 'front');
+  await takePhoto(page, camera, backName);
+  await acceptCrop(page, 'back');
+}
+
 /** Starts on Capture. `label` is as "Mateo Calloway, front", "Mateo Calloway, both sides" or "Empty table". */
 export async function pickSample(page: Page, label: string) {
   await getButton(page, 'Library').click();
   await getButton(page, label).click();
+}
+
+/** Starts on Capture, and picks and accepts both sides of a sample card. */
+export async function pickSamplePair(page: Page, subjectName: string) {
+  await pickSample(page, `${subjectName}, both sides`);
+  await acceptCrop(page, 'front');
+  await acceptCrop(page, 'back');
 }
 
 /** Starts on Capture. */
@@ -82,9 +90,7 @@ export async function submitSampleCard(
   subjectName = 'Mateo Calloway',
 ) {
   await openCapture(page, kind);
-  await pickSample(page, `${subjectName}, both sides`);
-  await acceptCrop(page, 'front');
-  await acceptCrop(page, 'back');
+  await pickSamplePair(page, subjectName);
 }
 
 export async function waitForResult(page: Page) {
@@ -93,4 +99,25 @@ export async function waitForResult(page: Page) {
 
 export async function goBack(page: Page) {
   await getButton(page, 'Back').click();
+}
+
+/** Starts on the Scan tab. */
+export async function startBatch(page: Page, mode: string) {
+  await getButton(page, 'Scan many cards').click();
+  await page.getByRole('radio', {name: mode}).click();
+  await getDialogButton(page, 'Start scanning').click();
+}
+
+/** Returns the number of presses that the page receives during `performActions`. */
+export async function countTaps(
+  page: Page,
+  performActions: () => Promise<void>,
+) {
+  const counter = await page.evaluateHandle(() => {
+    const state = {tapCount: 0};
+    window.addEventListener('pointerdown', () => state.tapCount++, true);
+    return state;
+  });
+  await performActions();
+  return (await counter.jsonValue()).tapCount;
 }

@@ -1,11 +1,14 @@
-import type {Identification} from '@mintgauge/core';
-import type {Page} from '@playwright/test';
+import {type Identification, MESSAGES} from '@mintgauge/core';
+import {expect, type Page} from '@playwright/test';
 import sharp from 'sharp';
 import type {SampleCardId} from '../../../dev/samples/sampleCards';
 import {getSamplePhotoPath} from '../../../dev/samples/samplePhotos';
-import {buildIdentification} from '../../support/factories';
+import {buildIdentification, buildListings} from '../../support/factories';
+import {insertCards} from '../../support/insertCards';
 import type {TestServer} from '../../support/startTestServer';
-import {getButton} from './appActions';
+import {TestClient} from '../../support/TestClient';
+import {goBack, startAnonymously, waitForResult} from './appActions';
+import {getButton, getDialogButton, getVisibleText} from './locators';
 
 const API_URL_PATTERN =
   /^http:\/\/[^/]+\/(analyze|cards|entitlements|folders|health|images|sync)\b/;
@@ -18,10 +21,6 @@ export async function blockApi(page: Page) {
 
 export async function openCollection(page: Page) {
   await page.getByRole('tab', {name: 'Collection'}).click();
-}
-
-export function getDialogButton(page: Page, name: string) {
-  return getButton(page.getByRole('dialog'), name);
 }
 
 /** Starts in a folder choice dialog. */
@@ -49,4 +48,57 @@ export async function enqueueIdentification(
     identification: buildIdentification(identification),
     images: {...reply.images, thumbnail},
   }));
+}
+
+/** Returns three listings whose median is `dollars`. */
+export function buildMarket(dollars: number) {
+  return buildListings([90, 100, 110].map(percentage => dollars * percentage));
+}
+
+/** Opens a collection of one graded Michael Jordan worth $145 and the given number of `insertCards` cards. */
+export async function openSeededCollection(
+  page: Page,
+  server: TestServer,
+  insertedCount: number,
+) {
+  const {token, user} = await startAnonymously(page);
+  const client = new TestClient(server.url, token, user.id);
+  await insertCards(server.pool, user.id, insertedCount);
+  await enqueueIdentification(server, 'basketball', {});
+  const {card} = await client.scanCard('grade');
+  await client.sendRequest('GET', `/cards/${card.id}/price`);
+  await client.sendRequest('POST', '/cards/save', {
+    cardIds: [card.id],
+    folderId: null,
+  });
+  await page.reload();
+  await openCollection(page);
+  await expect(getButton(page, /Michael Jordan/)).toBeVisible();
+}
+
+/** The list recycles its rows, so their order on screen differs from that in the document. */
+export async function expectCardNames(page: Page, expectedNames: string[]) {
+  await expect
+    .poll(() =>
+      getVisibleText(page, /^(Player \d+|Michael Jordan)$/).evaluateAll(
+        elements =>
+          elements
+            .sort(
+              (first, second) =>
+                first.getBoundingClientRect().top -
+                second.getBoundingClientRect().top,
+            )
+            .map(element => element.textContent),
+      ),
+    )
+    .toEqual(expectedNames);
+}
+
+export async function expectOneGradedCard(page: Page, {pool}: TestServer) {
+  await waitForResult(page);
+  await expect(getVisibleText(page, MESSAGES.offline)).toBeHidden();
+  await goBack(page);
+  await expect(getVisibleText(page, '1 of 2 left')).toBeVisible();
+  await expect(getButton(page, /Michael Jordan/)).toHaveCount(1);
+  expect((await pool.query('SELECT FROM cards')).rowCount).toBe(1);
 }

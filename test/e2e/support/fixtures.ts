@@ -1,5 +1,6 @@
 import {expect, test as baseTest} from '@playwright/test';
 import {serveBuiltPreview} from '../../../dev/web/previewServer';
+import type {CardAnalyzer} from '../../../server/src/analyzer/CardAnalyzer';
 import {createWorkerPoolAnalyzer} from '../../../server/src/analyzer/createWorkerPoolAnalyzer';
 import {startTestServer, type TestServer} from '../../support/startTestServer';
 import {FakeCamera} from './FakeCamera';
@@ -20,26 +21,39 @@ interface Fixtures {
   expectedConsoleErrors: RegExp[];
 }
 
-export const test = baseTest.extend<Options & Fixtures>({
+interface WorkerFixtures {
+  /** Loads the models on the first call in each worker. */
+  getRealAnalyzer: () => CardAnalyzer;
+}
+
+export const test = baseTest.extend<Options & Fixtures, WorkerFixtures>({
   usesRealAnalyzer: [false, {option: true}],
   serverOverrides: [{}, {option: true}],
 
-  async server({usesRealAnalyzer, serverOverrides}, provide) {
-    const analyzer = usesRealAnalyzer
-      ? createWorkerPoolAnalyzer({
-          workerCount: 1,
-          pool: null,
-          timeoutMs: 120_000,
-        })
-      : null;
-    await analyzer?.waitUntilReady();
+  getRealAnalyzer: [
+    async ({}, provide) => {
+      let analyzer: CardAnalyzer | undefined;
+      await provide(
+        () =>
+          (analyzer ??= createWorkerPoolAnalyzer({
+            workerCount: 1,
+            pool: null,
+            timeoutMs: 120_000,
+          })),
+      );
+      await analyzer?.close();
+    },
+    {scope: 'worker'},
+  ],
+
+  async server({usesRealAnalyzer, getRealAnalyzer, serverOverrides}, provide) {
     const server = await startTestServer({
-      ...(analyzer && {analyzer}),
+      ...(usesRealAnalyzer && {analyzer: getRealAnalyzer()}),
       ...serverOverrides,
     });
+    await server.dependencies.analyzer.waitUntilReady();
     await provide(server);
     await server.close();
-    await analyzer?.close();
   },
 
   async baseURL({server}, provide) {

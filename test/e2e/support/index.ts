@@ -1,3 +1,6 @@
+export * from './accountActions';
 export * from './appActions';
+export * from './collectionActions';
+export * from './fileActions';
 export * from './fixtures';
-export * from './screenshots';
+export * from './locators';
