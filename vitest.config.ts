@@ -9,7 +9,7 @@ export default defineConfig({
         test: {
           ...TIMEOUTS,
           name: 'unit',
-          include: ['{packages,src,dev,bench}/**/*.test.ts'],
+          include: ['{packages,src,dev,bench,scripts}/**/*.test.ts'],
         },
       },
       {
