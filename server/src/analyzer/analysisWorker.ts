@@ -1,3 +1,4 @@
+import {Console} from 'node:console';
 import {analyzeSide, loadAllModels} from '@mintgauge/vision';
 import sharp from 'sharp';
 import workerpool from 'workerpool';
@@ -6,6 +7,9 @@ import workerpool from 'workerpool';
 sharp.concurrency(1);
 sharp.cache(false);
 
+// libheif prints its errors with console.log, and standard output carries only JSON lines.
+globalThis.console = new Console(process.stderr);
+
 // Ctrl-C signals the whole process group; the server ends its workers after their current analyses.
 process.on('SIGINT', () => undefined);
 
@@ -13,5 +17,5 @@ await loadAllModels();
 
 workerpool.worker({
   analyzeSide,
-  getResourceUsage: () => process.resourceUsage(),
+  getResourceUsage: () => ({...process.resourceUsage(), pid: process.pid}),
 });

@@ -1,5 +1,5 @@
 import {readFile} from 'node:fs/promises';
-import {afterAll, expect, onTestFinished, test} from 'vitest';
+import {afterAll, expect, onTestFinished, test, vi} from 'vitest';
 import {getSamplePhotoPath} from '../../../dev/samples';
 import {AnalyzerBusyError, analyzerReplySchema} from './CardAnalyzer';
 import {createWorkerPoolAnalyzer} from './createWorkerPoolAnalyzer';
@@ -77,4 +77,57 @@ test('replaces a worker that exceeds timeoutMs', async () => {
     shortTimeoutAnalyzer.analyzeCard({kind: 'grade', front, back: null}),
   ).rejects.toThrow(/timed out/);
   expect(await shortTimeoutAnalyzer.getResourceUsage()).toHaveLength(1);
+});
+
+async function killWorkers(workers) {
+  for (const {pid} of workers) {
+    process.kill(pid, 'SIGKILL');
+  }
+  await vi.waitFor(
+    () =>
+      workers.forEach(({pid}) => expect(() => process.kill(pid, 0)).toThrow()),
+    {timeout: 60_000},
+  );
+}
+
+test('replaces workers that all died while idle, without failing a card', async () => {
+  await killWorkers(await analyzer.getResourceUsage());
+  expect(
+    await analyzer.analyzeCard({kind: 'grade', front, back}),
+  ).toMatchObject({status: 'ok'});
+  const workers = await analyzer.getResourceUsage();
+  expect(new Set(workers.map(({pid}) => pid)).size).toBe(2);
+});
+
+test('a worker killed during a card fails that card alone, and the queue continues', async () => {
+  const singleWorkerAnalyzer = createWorkerPoolAnalyzer({
+    workerCount: 1,
+    pool: null,
+  });
+  onTestFinished(() => singleWorkerAnalyzer.close());
+  const workers = await singleWorkerAnalyzer.getResourceUsage();
+  const results = Promise.allSettled(
+    [1, 2, 3].map(() =>
+      singleWorkerAnalyzer.analyzeCard({
+        kind: 'identify',
+        front: emptyTable,
+        back: null,
+      }),
+    ),
+  );
+  await killWorkers(workers);
+  expect((await results).map(({status}) => status)).toEqual([
+    'rejected',
+    'fulfilled',
+    'fulfilled',
+  ]);
+});
+
+test('closes after a worker died while idle', async () => {
+  const singleWorkerAnalyzer = createWorkerPoolAnalyzer({
+    workerCount: 1,
+    pool: null,
+  });
+  await killWorkers(await singleWorkerAnalyzer.getResourceUsage());
+  await expect(singleWorkerAnalyzer.close()).resolves.toBeUndefined();
 });

@@ -3,9 +3,11 @@ import {availableParallelism} from 'node:os';
 import {fileURLToPath, pathToFileURL} from 'node:url';
 import {
   combineSides,
+  PhotoDecodeError,
   type SideRequest,
   type SideResult,
 } from '@mintgauge/vision';
+import pLimit from 'p-limit';
 import type {Pool} from 'pg';
 import workerpool from 'workerpool';
 import {resolveIdentification} from '../catalog/catalog.service';
@@ -25,9 +27,16 @@ const TYPESCRIPT_LOADER_URL = pathToFileURL(
 
 /** A side takes about a second; the timeout only has to catch a worker that hangs. */
 const DEFAULT_TIMEOUT_MS = 30_000;
+/** Loading the models takes seconds, and far longer on an overloaded machine. */
+const STARTUP_TIMEOUT_MS = 300_000;
+const CLOSE_TIMEOUT_MS = 3000;
 /** Bounds the wait in the queue to about 15 seconds. */
-const DEFAULT_PENDING_CARDS_PER_WORKER = 8;
+export const PENDING_CARDS_PER_WORKER = 8;
 const BUSY_RETRY_AFTER_SECONDS = 5;
+/** workerpool's message for a task that it assigned to a worker that had already exited. */
+const EXITED_WORKER_MESSAGE = 'Worker is terminated';
+
+type WorkerUsage = NodeJS.ResourceUsage & {pid: number};
 
 export interface WorkerPoolOptions {
   /** Default: one worker per core. */
@@ -42,7 +51,7 @@ export interface WorkerPoolOptions {
 
 export interface WorkerPoolAnalyzer extends CardAnalyzer {
   /** Returns each worker's CPU time and peak memory. Call it while the pool is idle. */
-  getResourceUsage(): Promise<NodeJS.ResourceUsage[]>;
+  getResourceUsage(): Promise<WorkerUsage[]>;
 }
 
 /**
@@ -52,7 +61,7 @@ export interface WorkerPoolAnalyzer extends CardAnalyzer {
 export function createWorkerPoolAnalyzer({
   workerCount = availableParallelism(),
   pool,
-  maxPendingCards = workerCount * DEFAULT_PENDING_CARDS_PER_WORKER,
+  maxPendingCards = workerCount * PENDING_CARDS_PER_WORKER,
   timeoutMs = DEFAULT_TIMEOUT_MS,
 }: WorkerPoolOptions): WorkerPoolAnalyzer {
   const workers = workerpool.pool(WORKER_PATH, {
@@ -64,19 +73,47 @@ export function createWorkerPoolAnalyzer({
       serialization: 'advanced',
     },
   });
+  // workerpool does not advance its own queue after a crash, so tasks wait here instead.
+  const limitConcurrency = pLimit(workerCount);
   let pendingCardCount = 0;
+  let isClosed = false;
+
+  async function dispatchTask<Result>(
+    method: string,
+    parameters: unknown[],
+    taskTimeoutMs: number,
+  ): Promise<Result> {
+    if (isClosed) {
+      throw new Error(`Analyzer closed before ${method} started`);
+    }
+    try {
+      return await workers.exec(method, parameters).timeout(taskTimeoutMs);
+    } catch (error) {
+      // An error from another process keeps its name and message but not its class.
+      const {name, message} = error as Error;
+      // The pool replaces a worker that exited while idle only now, and the task has not run.
+      if (message === EXITED_WORKER_MESSAGE) {
+        return dispatchTask(method, parameters, taskTimeoutMs);
+      }
+      throw name === PhotoDecodeError.name
+        ? new PhotoDecodeError(message)
+        : error;
+    }
+  }
 
   // A worker takes one task at a time, so `workerCount` simultaneous tasks reach every idle worker.
-  function getResourceUsage(): Promise<NodeJS.ResourceUsage[]> {
+  function getResourceUsage(): Promise<WorkerUsage[]> {
     return Promise.all(
       Array.from({length: workerCount}, () =>
-        workers.exec('getResourceUsage', []),
+        dispatchTask<WorkerUsage>('getResourceUsage', [], STARTUP_TIMEOUT_MS),
       ),
     );
   }
 
-  async function runSide(request: SideRequest): Promise<SideResult> {
-    return workers.exec('analyzeSide', [request]).timeout(timeoutMs);
+  function runSide(request: SideRequest): Promise<SideResult> {
+    return limitConcurrency(() =>
+      dispatchTask<SideResult>('analyzeSide', [request], timeoutMs),
+    );
   }
 
   async function runCard({
@@ -119,7 +156,9 @@ export function createWorkerPoolAnalyzer({
     waitUntilReady: () => startup,
     getResourceUsage,
     async close(): Promise<void> {
-      await workers.terminate(true);
+      isClosed = true;
+      // workerpool waits for the exit of a worker that has already exited, so reaching the timeout is no fault.
+      await Promise.allSettled([workers.terminate(true, CLOSE_TIMEOUT_MS)]);
     },
   };
 }
