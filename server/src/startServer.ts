@@ -1,4 +1,4 @@
-import {systemClock} from '@mintgauge/core';
+import {MINUTE_MS, systemClock} from '@mintgauge/core';
 import {createWorkerPoolAnalyzer} from './analyzer/createWorkerPoolAnalyzer';
 import {createServer} from './createServer';
 import {getErrorCode} from './database/errorCodes';
@@ -8,12 +8,15 @@ import {runMigrations} from './database/runMigrations';
 import {createReceiptVerifier} from './entitlements/stores/createReceiptVerifier';
 import type {ApiInstance} from './http/ApiInstance';
 import {createLogger} from './http/createLogger';
-import {createFileImageStore} from './images/createFileImageStore';
+import {openImageStore} from './images/openImageStore';
 import {startJobRunner} from './jobs/jobRunner';
 import {createSmtpMailer} from './mail/createSmtpMailer';
 import {createMarketSource} from './prices/createMarketSource';
 import type {Dependencies, ServerDependencies} from './ServerDependencies';
 import {type Settings, StartupError} from './settings/settings';
+
+/** A machine that fails within a transaction would otherwise hold its user's lock until TCP keepalive ends it, hours later. */
+const IDLE_TRANSACTION_TIMEOUT_MS = MINUTE_MS;
 
 export interface RunningServer {
   url: string;
@@ -27,12 +30,12 @@ export type ServerOverrides = Partial<
   Omit<ServerDependencies, 'settings' | 'pool'>
 >;
 
-function createExternalServices(
+async function createExternalServices(
   settings: Settings,
-): Dependencies<'imageStore' | 'mailer' | 'receiptVerifier'> {
+): Promise<Dependencies<'imageStore' | 'mailer' | 'receiptVerifier'>> {
   const {SMTP_URL, SUPPORT_EMAIL} = settings;
   return {
-    imageStore: createFileImageStore(settings.IMAGE_DIRECTORY),
+    imageStore: await openImageStore(settings),
     mailer:
       SMTP_URL && SUPPORT_EMAIL
         ? createSmtpMailer(SMTP_URL, SUPPORT_EMAIL)
@@ -65,6 +68,7 @@ export async function startServer(
   const logger = overrides.logger ?? createLogger(settings.LOG_LEVEL);
   const pool = createPool(settings.DATABASE_URL, {
     size: settings.DATABASE_POOL_SIZE,
+    idleTransactionTimeoutMs: IDLE_TRANSACTION_TIMEOUT_MS,
     onConnectionError: error =>
       logger.warn({err: error}, 'Database connection lost'),
   });
@@ -96,13 +100,13 @@ export async function startServer(
       analyzer,
       clock,
       marketSource: createMarketSource({settings, pool, clock, logger}),
-      ...createExternalServices(settings),
+      ...(await createExternalServices(settings)),
       ...overrides,
     };
     const app = await createServer(dependencies);
-    closeSteps.push(() => app.close());
+    const stopJobRunner = startJobRunner(dependencies);
+    closeSteps.push(() => Promise.all([app.close(), stopJobRunner()]));
     const url = await startListening(app, settings);
-    closeSteps.push(startJobRunner(dependencies));
     await analyzer.waitUntilReady();
     return {url, dependencies, close};
   } catch (error) {

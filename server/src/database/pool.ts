@@ -9,6 +9,8 @@ export type Queryable = Pick<pg.ClientBase, 'query'>;
 
 export interface PoolOptions {
   size?: number;
+  /** PostgreSQL ends a transaction that sends no statement for this long. Default: no limit. */
+  idleTransactionTimeoutMs?: number;
   /** Receives the error of each lost connection. A query on that connection rejects separately. */
   onConnectionError?: (error: Error) => void;
 }
@@ -16,7 +18,11 @@ export interface PoolOptions {
 /** Returns a pool that replaces lost connections and reads `bigint` columns as numbers. */
 export function createPool(
   databaseUrl: string,
-  {size = DEFAULT_POOL_SIZE, onConnectionError}: PoolOptions = {},
+  {
+    size = DEFAULT_POOL_SIZE,
+    idleTransactionTimeoutMs,
+    onConnectionError,
+  }: PoolOptions = {},
 ): Pool {
   const types = new pg.TypeOverrides();
   // Cents, counts and sequence values all stay below 2^53.
@@ -25,6 +31,7 @@ export function createPool(
     connectionString: databaseUrl,
     max: size,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: idleTransactionTimeoutMs,
     keepAlive: true,
     types,
   });

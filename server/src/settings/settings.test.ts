@@ -34,6 +34,14 @@ test.each([
   ['mysql://db.example.com/mintgauge', false],
 ])('DATABASE_URL %s is valid: %s', (DATABASE_URL, isValid) => {
   expect(() => parseSettings({DATABASE_URL})).toThrow(
-    `Invalid settings: ${isValid ? 'IMAGE_DIRECTORY' : 'DATABASE_URL'}`,
+    `Invalid settings: ${isValid ? 'URL_SIGNING_SECRET' : 'DATABASE_URL'}`,
   );
+});
+
+test.each([
+  [{S3_BUCKET: 'images'}, 'S3_BUCKET must be set together with S3_ENDPOINT'],
+  [{S3_ACCESS_KEY_ID: 'key'}, 'S3_BUCKET must be set together with'],
+  [{TRUSTED_PROXIES: '10.0.0.0/8, proxy'}, 'TRUSTED_PROXIES must be'],
+])('refuses %j', (environment, expectedMessage) => {
+  expect(() => parseSettings(environment)).toThrow(expectedMessage);
 });

@@ -26,6 +26,8 @@ const httpUrlSchema = z.url({
   error: 'must be an http:// or https:// URL',
 });
 
+const proxySchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+
 const settingsSchema = z
   .object({
     ...ACCOUNT_SETTINGS,
@@ -41,7 +43,16 @@ const settingsSchema = z
     /** The base of signed image URLs. Without it, each request's own origin is used. */
     PUBLIC_URL: httpUrlSchema.optional(),
     /** Comma-separated addresses or CIDR ranges of proxies whose X-Forwarded-* headers are trusted. */
-    TRUSTED_PROXIES: z.string().optional(),
+    TRUSTED_PROXIES: z
+      .string()
+      .refine(
+        text =>
+          text
+            .split(',')
+            .every(entry => proxySchema.safeParse(entry.trim()).success),
+        'must be comma-separated IP addresses or CIDR ranges',
+      )
+      .optional(),
     LOG_LEVEL: z
       .enum(
         ['debug', 'info', 'warn', 'error', 'silent'],
@@ -49,7 +60,13 @@ const settingsSchema = z
       )
       .default('info'),
     ANALYZER_WORKER_COUNT: createCountSchema(1).default(availableParallelism),
-    IMAGE_DIRECTORY: z.string('must name the directory that stores images'),
+    IMAGE_DIRECTORY: z.string().optional(),
+    /** Takes precedence over IMAGE_DIRECTORY. */
+    S3_BUCKET: z.string().optional(),
+    S3_ENDPOINT: httpUrlSchema.optional(),
+    S3_REGION: z.string().default('us-east-1'),
+    S3_ACCESS_KEY_ID: z.string().optional(),
+    S3_SECRET_ACCESS_KEY: z.string().optional(),
     URL_SIGNING_SECRET: z
       .string(
         `must be a random string of at least ${MIN_SECRET_LENGTH} characters`,
@@ -69,6 +86,25 @@ const settingsSchema = z
       .regex(/^[\w-]{32,80}$/)
       .optional(),
   })
+  .refine(settings => settings.IMAGE_DIRECTORY || settings.S3_BUCKET, {
+    path: ['IMAGE_DIRECTORY'],
+    error: 'or S3_BUCKET must name where images are stored',
+    when: () => true,
+  })
+  .refine(
+    settings =>
+      [
+        settings.S3_ENDPOINT,
+        settings.S3_ACCESS_KEY_ID,
+        settings.S3_SECRET_ACCESS_KEY,
+      ].every(value => !value === !settings.S3_BUCKET),
+    {
+      path: ['S3_BUCKET'],
+      error:
+        'must be set together with S3_ENDPOINT, S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY',
+      when: () => true,
+    },
+  )
   .refine(
     settings => !settings.EBAY_CLIENT_ID === !settings.EBAY_CLIENT_SECRET,
     {
