@@ -23,6 +23,11 @@ export class TestClient {
     readonly userId = '',
   ) {}
 
+  /** Returns a client of the same user for another instance. */
+  connectTo(server: {url: string}): TestClient {
+    return new TestClient(server.url, this.token, this.userId);
+  }
+
   async sendRequest(
     method: string,
     path: string,

@@ -1,6 +1,3 @@
-import {mkdtemp, readdir, rm} from 'node:fs/promises';
-import {tmpdir} from 'node:os';
-import path from 'node:path';
 import {createDevReceiptVerifier} from '../../dev/server/createDevReceiptVerifier';
 import {createServer} from '../../server/src/createServer';
 import {createLogger} from '../../server/src/http/createLogger';
@@ -14,29 +11,27 @@ import {
 import {FakeAnalyzer} from '../fakes/FakeAnalyzer';
 import {FakeMarketSource} from '../fakes/FakeMarketSource';
 import {TestClock} from '../fakes/TestClock';
-import {createTestDatabase} from './testDatabase';
+import {createTestStorage, type TestStorage} from './testStorage';
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 /**
- * Starts the API on a free loopback port, with its own database and image directory.
+ * Starts the API on a free loopback port, by default with its own database and image directory. Closing it removes both.
  * The returned `analyzer`, `marketSource` and `clock` are the default fakes, which an override replaces in `dependencies`.
  */
 export async function startTestServer({
   environment,
+  storage: existingStorage,
   ...overrides
-}: Partial<ServerDependencies> & {environment?: Environment} = {}) {
-  const database = await createTestDatabase();
-  const imageDirectory = await mkdtemp(
-    path.join(tmpdir(), 'mintgauge-images-'),
-  );
+}: Partial<ServerDependencies> & {
+  environment?: Environment;
+  storage?: TestStorage;
+} = {}) {
+  const storage = existingStorage ?? (await createTestStorage());
+  const {imageDirectory, listImageFiles} = storage;
   const settings = parseSettings({
-    DATABASE_URL: database.url,
-    IMAGE_DIRECTORY: imageDirectory,
-    URL_SIGNING_SECRET: 'signing-secret-for-tests',
+    ...storage.environment,
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
-    PORT: '0',
-    AUTH_HOURLY_ADDRESS_LIMIT: '100000',
     ...environment,
   });
   const fakes = {
@@ -47,7 +42,7 @@ export async function startTestServer({
   const dependencies: ServerDependencies = {
     settings,
     logger: createLogger(settings.LOG_LEVEL),
-    pool: database.pool,
+    pool: storage.pool,
     imageStore: createFileImageStore(imageDirectory),
     mailer: null,
     receiptVerifier: createDevReceiptVerifier(overrides.clock ?? fakes.clock),
@@ -66,22 +61,11 @@ export async function startTestServer({
     imageDirectory,
     /** No job runner is started, so jobs run only when a test calls this. */
     runPendingJobs: () => runPendingJobs(dependencies),
-    /** Returns the sorted ids of the files in the image directory. */
-    async listImageFiles() {
-      const entries = await readdir(imageDirectory, {
-        recursive: true,
-        withFileTypes: true,
-      });
-      return entries
-        .filter(entry => entry.isFile())
-        .map(entry => entry.name)
-        .sort();
-    },
+    listImageFiles,
     async close() {
       app.server.closeAllConnections();
       await app.close();
-      await database.close();
-      await rm(imageDirectory, {recursive: true, force: true});
+      await storage.close();
     },
   };
 }

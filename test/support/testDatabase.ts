@@ -23,21 +23,29 @@ export function createTestDatabaseUrl(): string {
   );
 }
 
-/** Creates a migrated database: under Vitest, a clone of the run's template. */
-export async function createTestDatabase(): Promise<TestDatabase> {
+/** Creates an empty database, or a clone of `templateUrl`. */
+export async function openNewDatabase(
+  templateUrl?: string,
+): Promise<TestDatabase> {
   const url = createTestDatabaseUrl();
-  const templateUrl = process.env.TEST_TEMPLATE_DATABASE_URL;
   await createDatabase(url, templateUrl);
   const pool = createPool(url);
   async function close() {
     await pool.end();
     await dropDatabase(url);
   }
+  return {url, pool, close};
+}
+
+/** Creates a migrated database: under Vitest, a clone of the run's template. */
+export async function createTestDatabase(): Promise<TestDatabase> {
+  const templateUrl = process.env.TEST_TEMPLATE_DATABASE_URL;
+  const database = await openNewDatabase(templateUrl);
   if (templateUrl === undefined) {
-    await runMigrations(pool).catch(async error => {
-      await close();
+    await runMigrations(database.pool).catch(async error => {
+      await database.close();
       throw error;
     });
   }
-  return {url, pool, close};
+  return database;
 }
