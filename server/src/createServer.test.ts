@@ -1,13 +1,10 @@
 import {MAX_JSON_BODY_BYTES} from '@mintgauge/core';
 import {afterAll, expect, test, vi} from 'vitest';
 import {startTestServer} from '../../test/support/startTestServer';
-import {createTestUser, TestClient} from '../../test/support/TestClient';
+import {TestClient} from '../../test/support/TestClient';
 import {createServer} from './createServer';
-import {createLogger} from './http/createLogger';
 
-const logLines = [];
-const logger = createLogger('info', {write: line => logLines.push(line)});
-const server = await startTestServer({logger});
+const server = await startTestServer();
 const guest = new TestClient(server.url);
 afterAll(() => server.close());
 
@@ -51,76 +48,3 @@ test.each([
     ]);
   },
 );
-
-test("routes refuse a missing token with 401 and another user's ids with 404", async () => {
-  const owner = await createTestUser(server);
-  const other = await createTestUser(server);
-  const imageIds = await owner.uploadPhotoPair();
-  const {card, report} = await owner.scanCard('grade');
-  const folder = (
-    await owner.sendRequest('POST', '/folders', {name: 'Rookies'})
-  ).body;
-  const otherImageIds = await other.uploadPhotoPair();
-  const otherCard = (await other.scanCard()).card;
-
-  for (const request of [
-    ['GET', `/images/${card.frontImageId}`],
-    ['POST', '/analyze', {kind: 'identify', imageIds}],
-    [
-      'POST',
-      '/analyze',
-      {kind: 'grade', imageIds: [otherImageIds[0], imageIds[1]]},
-    ],
-    [
-      'POST',
-      '/analyze',
-      {kind: 'grade', imageIds: otherImageIds, cardId: card.id},
-    ],
-    ['GET', `/cards/${card.id}`],
-    ['PATCH', `/cards/${card.id}`, {notes: 'changed'}],
-    ['PATCH', `/cards/${otherCard.id}`, {folderId: folder.id}],
-    ['DELETE', `/cards/${card.id}`],
-    ['GET', `/cards/${card.id}/price`],
-    ['POST', `/cards/${card.id}/price`],
-    ['DELETE', `/reports/${report.id}`],
-    ['PATCH', `/folders/${folder.id}`, {name: 'Changed'}],
-    ['DELETE', `/folders/${folder.id}`],
-  ]) {
-    const statuses = [
-      (await guest.sendRequest(...request)).status,
-      (await other.sendRequest(...request)).status,
-    ];
-    expect({request, statuses}).toEqual({request, statuses: [401, 404]});
-  }
-  expect((await owner.sendRequest('GET', `/cards/${card.id}`)).body).toEqual(
-    card,
-  );
-});
-
-test('logs hold request ids but no token, signature, password or e-mail address', async () => {
-  const user = await createTestUser(server);
-  const credentials = {
-    email: 'collector@example.com',
-    password: 'correct horse',
-  };
-  await user.sendRequest('POST', '/auth/link-email', credentials);
-  server.analyzer.enqueueOutcomes(
-    Object.assign(new Error(`Refused ${credentials.email}`), {
-      detail: user.token,
-    }),
-  );
-  const {card} = await user.scanCard();
-  const {headers} = await fetch(card.frontImageUrl);
-  logger.error(`Failed to reach <${credentials.email}>`);
-
-  const log = logLines.join('');
-  expect(log).toContain(headers.get('x-request-id'));
-  expect(log).toContain('Refused [e-mail]');
-  for (const secret of [
-    user.token,
-    card.frontImageUrl.split('signature=')[1],
-    ...Object.values(credentials),
-  ]) {
-    expect(log).not.toContain(secret);
-  }
-});

@@ -12,6 +12,7 @@ import {createNotFoundError} from './http/ApiError';
 import type {ApiInstance} from './http/ApiInstance';
 import {compileValidator} from './http/compileValidator';
 import {handleError} from './http/handleError';
+import {registerOpenApi} from './http/registerOpenApi';
 import {ROUTE_REGISTRARS} from './routeRegistrars';
 import type {ServerDependencies} from './ServerDependencies';
 
@@ -57,6 +58,7 @@ export async function createServer(
   });
   endConnectionsWhileClosing(app);
   enforceAuthPolicy(app, dependencies);
+  await registerOpenApi(app);
 
   for (const registerRoutes of ROUTE_REGISTRARS) {
     registerRoutes(app, dependencies);

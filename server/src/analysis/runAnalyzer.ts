@@ -1,4 +1,5 @@
 import {MIN_CARD_CONFIDENCE} from '@mintgauge/core';
+import {PhotoDecodeError} from '@mintgauge/vision';
 import {
   AnalyzerBusyError,
   type AnalyzerReply,
@@ -6,6 +7,7 @@ import {
   type AnalyzerRequest,
 } from '../analyzer/CardAnalyzer';
 import {ApiError} from '../http/ApiError';
+import {createDamagedImageError} from '../images/sanitize/sanitizePhoto';
 import type {Dependencies} from '../ServerDependencies';
 
 const MAX_ATTEMPT_COUNT = 2;
@@ -54,6 +56,9 @@ export async function runAnalyzer(
           "We're busy right now. Try again in a moment.",
           {retryAfterSeconds: error.retryAfterSeconds},
         );
+      }
+      if (error instanceof PhotoDecodeError) {
+        throw createDamagedImageError(error);
       }
       logger.warn({err: error, attemptNumber}, 'Analysis attempt failed');
     }

@@ -3,6 +3,7 @@ import {runInTransaction} from '../database/transaction';
 import {deleteEvent} from '../rateLimits/rateLimits.repository';
 import {
   consumeRateLimit,
+  countEvent,
   type RateLimit,
 } from '../rateLimits/rateLimits.service';
 import type {Dependencies} from '../ServerDependencies';
@@ -54,13 +55,10 @@ export async function limitSignUps(
   dependencies: ThrottleDependencies,
   address: string,
 ): Promise<void> {
-  await runInTransaction(dependencies.pool, transaction =>
-    consumeRateLimit(
-      transaction,
-      createAddressLimit(dependencies, 'sign_up'),
-      address,
-      dependencies.clock.getNow(),
-    ),
+  await countEvent(
+    dependencies,
+    createAddressLimit(dependencies, 'sign_up'),
+    address,
   );
 }
 

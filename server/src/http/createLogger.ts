@@ -3,27 +3,30 @@ import {type DestinationStream, type Logger, pino, stdSerializers} from 'pino';
 import type {Settings} from '../settings/settings';
 
 const EMAIL_PATTERN = /[\w.+'-]{1,64}@[\w-]+(\.[\w-]+)+/g;
+const SIGNATURE_PATTERN = /(?<=signature=)[\w-]+/g;
 
-function redactEmailAddresses(text: unknown): string {
-  return String(text).replace(EMAIL_PATTERN, '[e-mail]');
+function redactText(text: unknown): string {
+  return String(text)
+    .replace(EMAIL_PATTERN, '[e-mail]')
+    .replace(SIGNATURE_PATTERN, '[redacted]');
 }
 
 /** Omits the query string, which holds URL signatures, and all headers. */
 function serializeRequest(request: FastifyRequest): object {
-  return {method: request.method, path: request.url.split('?')[0]};
+  return {method: request.method, path: redactText(request.url.split('?')[0])};
 }
 
 /** Omits an error's other properties: PostgreSQL puts row values in them, and nodemailer recipients. */
 function serializeError(error: unknown): object {
   if (!(error instanceof Error)) {
-    return {message: redactEmailAddresses(error)};
+    return {message: redactText(error)};
   }
   const {type, code, message, stack} = stdSerializers.err(error);
   return {
     type,
     code,
-    message: redactEmailAddresses(message),
-    stack: redactEmailAddresses(stack),
+    message: redactText(message),
+    stack: redactText(stack),
   };
 }
 
@@ -38,7 +41,7 @@ export function createLogger(
       serializers: {
         req: serializeRequest,
         err: serializeError,
-        msg: redactEmailAddresses,
+        msg: redactText,
       },
     },
     destination,

@@ -6,13 +6,23 @@ import {ApiError} from './ApiError';
 /** Text fields are ignored; this bounds the memory that they can take. */
 const MAX_TEXT_FIELD_COUNT = 4;
 
+export interface UploadOptions {
+  /** The first field is required. */
+  fieldNames: readonly string[];
+  maxFileBytes: number;
+}
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** Describes a multipart body in the OpenAPI document. */
+    upload?: UploadOptions;
+  }
+}
+
 /** Buffers the files of a multipart body by field name. Refuses a repeated field and one outside `fieldNames`. */
 export async function readMultipartFiles(
   request: FastifyRequest,
-  {
-    fieldNames,
-    maxFileBytes,
-  }: {fieldNames: readonly string[]; maxFileBytes: number},
+  {fieldNames, maxFileBytes}: UploadOptions,
 ): Promise<Map<string, Buffer>> {
   const entries: [string, Buffer][] = [];
   const usageMessage = `Send one file in each multipart field: ${fieldNames.join(', ')}.`;

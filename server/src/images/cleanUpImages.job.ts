@@ -1,11 +1,12 @@
 import {z} from 'zod';
-import type {Job} from '../jobs/Job';
+import {enqueueJob, type Job} from '../jobs/Job';
 import {
   deleteImageRows,
   listReleasedImageIds,
   releaseExpiredImages,
 } from './images.repository';
 
+/** Shutdown waits for a running job, so each run removes one batch and enqueues the next. */
 const BATCH_SIZE = 50;
 
 /** Removes released and expired images, files before rows. Enqueue it in each transaction that releases images. */
@@ -15,13 +16,11 @@ export const cleanUpImagesJob: Job = {
   schedule: '17 * * * *',
   async run({pool, clock, imageStore}) {
     await releaseExpiredImages(pool, clock.getNow());
-    let imageIds: string[];
-    do {
-      imageIds = await listReleasedImageIds(pool, BATCH_SIZE);
-      await Promise.all(
-        imageIds.map(imageId => imageStore.deleteImage(imageId)),
-      );
-      await deleteImageRows(pool, imageIds);
-    } while (imageIds.length === BATCH_SIZE);
+    const imageIds = await listReleasedImageIds(pool, BATCH_SIZE);
+    await Promise.all(imageIds.map(imageId => imageStore.deleteImage(imageId)));
+    await deleteImageRows(pool, imageIds);
+    if (imageIds.length === BATCH_SIZE) {
+      await enqueueJob(pool, cleanUpImagesJob, {});
+    }
   },
 };

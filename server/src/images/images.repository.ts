@@ -127,7 +127,7 @@ export async function releaseExpiredImages(
   now: Date,
 ): Promise<void> {
   await database.query(
-    `UPDATE images SET user_id = NULL, is_pending = false
+    `UPDATE images SET user_id = NULL, is_pending = false, expires_at = NULL
      WHERE id IN (SELECT id FROM images WHERE expires_at <= $1 FOR UPDATE SKIP LOCKED)`,
     [now],
   );

@@ -13,6 +13,7 @@ import {readMultipartFiles} from '../http/readMultipartFiles';
 import type {ServerDependencies} from '../ServerDependencies';
 import {
   filterOwnedImageIds,
+  limitUploads,
   readSignedImage,
   requireOwnedImageId,
   uploadPhotos,
@@ -22,6 +23,11 @@ import {
   isSignatureValid,
   SIGNED_URL_LIFETIME_MS,
 } from './signedUrls';
+
+const PHOTO_UPLOAD = {
+  fieldNames: cardSideSchema.options,
+  maxFileBytes: MAX_PHOTO_BYTES,
+};
 
 const signatureQuerySchema = z.object({
   expires: z.string().default(''),
@@ -36,17 +42,19 @@ export function registerImageRoutes(
 
   app.post(
     '/images',
-    {config: {auth: 'user'}, schema: {response: {200: imageIdListSchema}}},
+    {
+      config: {auth: 'user', upload: PHOTO_UPLOAD},
+      schema: {response: {200: imageIdListSchema}},
+    },
     async request => {
-      const sides = cardSideSchema.options;
-      const files = await readMultipartFiles(request, {
-        fieldNames: sides,
-        maxFileBytes: MAX_PHOTO_BYTES,
-      });
+      await limitUploads(dependencies, request.userId);
+      const files = await readMultipartFiles(request, PHOTO_UPLOAD);
       if (!files.has('front')) {
         throw new ApiError(400, 'invalid_request', 'Add a photo of the front.');
       }
-      const photos = sides.flatMap(side => files.get(side) ?? []);
+      const photos = PHOTO_UPLOAD.fieldNames.flatMap(
+        side => files.get(side) ?? [],
+      );
       return {
         imageIds: await uploadPhotos(dependencies, request.userId, photos),
       };
@@ -88,7 +96,11 @@ export function registerImageRoutes(
     '/images/:id/content',
     {
       config: {auth: 'public'},
-      schema: {params: idParamsSchema, querystring: signatureQuerySchema},
+      schema: {
+        params: idParamsSchema,
+        querystring: signatureQuerySchema,
+        produces: ['image/*'],
+      },
     },
     async (request, reply) => {
       if (!isSignatureValid(dependencies, request.params.id, request.query)) {

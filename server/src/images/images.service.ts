@@ -1,9 +1,10 @@
 import {randomUUID} from 'node:crypto';
-import {DAY_MS} from '@mintgauge/core';
+import {DAY_MS, HOUR_MS} from '@mintgauge/core';
 import {runInUserTransaction} from '../auth/runInUserTransaction';
 import type {Queryable} from '../database/pool';
 import {createUnauthorizedError, requireFound} from '../http/ApiError';
 import {enqueueJob} from '../jobs/Job';
+import {countEvent, type RateLimit} from '../rateLimits/rateLimits.service';
 import type {Dependencies} from '../ServerDependencies';
 import {cleanUpImagesJob} from './cleanUpImages.job';
 import {
@@ -20,6 +21,13 @@ export {filterOwnedImageIds};
 
 /** How long an image that no card or report displays is kept. */
 export const UPLOAD_LIFETIME_MS = 7 * DAY_MS;
+
+/** Admits a batch of 200 cards with a retake or retry of every second one. */
+export const UPLOAD_LIMIT: RateLimit = {
+  name: 'upload',
+  maxCount: 300,
+  windowMs: HOUR_MS,
+};
 
 type ImageDependencies = Dependencies<'pool' | 'clock' | 'imageStore'>;
 
@@ -57,6 +65,14 @@ export async function storeImages(
     throw failedWrite ? failedWrite.reason : createUnauthorizedError();
   }
   return imageIds;
+}
+
+/** Counts an upload request before its body is read, so refused files count too, or throws the 429 error. */
+export async function limitUploads(
+  dependencies: ImageDependencies,
+  userId: string,
+): Promise<void> {
+  await countEvent(dependencies, UPLOAD_LIMIT, userId);
 }
 
 export async function uploadPhotos(

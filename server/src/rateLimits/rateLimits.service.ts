@@ -66,9 +66,20 @@ export async function consumeRateLimit(
   );
 }
 
+/** Like `consumeRateLimit`, in a transaction of its own. */
+export function countEvent(
+  {pool, clock}: Dependencies<'pool' | 'clock'>,
+  limit: RateLimit,
+  subject: string,
+): Promise<number> {
+  return runInTransaction(pool, transaction =>
+    consumeRateLimit(transaction, limit, subject, clock.getNow()),
+  );
+}
+
 /** Counts one event before `operation` starts, and takes it back on a rejection or a result that `isCounted` excludes. */
 export async function runRateLimited<Result>(
-  {pool, clock}: Dependencies<'pool' | 'clock'>,
+  dependencies: Dependencies<'pool' | 'clock'>,
   {
     limit,
     subject,
@@ -80,9 +91,7 @@ export async function runRateLimited<Result>(
   },
   operation: () => Promise<Result>,
 ): Promise<Result> {
-  const eventId = await runInTransaction(pool, transaction =>
-    consumeRateLimit(transaction, limit, subject, clock.getNow()),
-  );
+  const eventId = await countEvent(dependencies, limit, subject);
   let isEventKept = false;
   try {
     const result = await operation();
@@ -90,7 +99,7 @@ export async function runRateLimited<Result>(
     return result;
   } finally {
     if (!isEventKept) {
-      await deleteEvent(pool, eventId);
+      await deleteEvent(dependencies.pool, eventId);
     }
   }
 }

@@ -5,6 +5,7 @@ import type {ImageFile} from '../ImageStore';
 import {stripHeicMetadata} from './stripHeicMetadata';
 import {stripJpegMetadata} from './stripJpegMetadata';
 import {stripPngMetadata} from './stripPngMetadata';
+import {stripWebpMetadata} from './stripWebpMetadata';
 
 function isSupportedFormat({format, compression}: Metadata): boolean {
   return ['jpeg', 'png', 'webp'].includes(format) || compression === 'hevc';
@@ -24,14 +25,30 @@ async function removeMetadata(
   if (format === 'heif') {
     return {bytes: stripHeicMetadata(photo), contentType: 'image/heic'};
   }
-  const bytes =
-    format === 'png' && orientation === 1
-      ? stripPngMetadata(photo)
-      : await image.autoOrient().png({compressionLevel: 1}).toBuffer();
-  return {bytes, contentType: 'image/png'};
+  if (orientation !== 1) {
+    return {
+      bytes: await image.autoOrient().png({compressionLevel: 1}).toBuffer(),
+      contentType: 'image/png',
+    };
+  }
+  return format === 'png'
+    ? {bytes: stripPngMetadata(photo), contentType: 'image/png'}
+    : {bytes: stripWebpMetadata(photo), contentType: 'image/webp'};
 }
 
-/** Validates a photo by its content, and removes its location and other metadata with no lossy encoding. */
+export function createDamagedImageError(cause: unknown): ApiError {
+  return new ApiError(
+    400,
+    'damaged_image',
+    'That photo file is incomplete or damaged.',
+    {cause},
+  );
+}
+
+/**
+ * Validates a photo's structure, and removes its location and other metadata with no lossy encoding.
+ * The pixels are not decoded here, so corrupt data inside an intact structure is refused at analysis.
+ */
 export async function sanitizePhoto(photo: Buffer): Promise<ImageFile> {
   if (photo.length === 0) {
     throw new ApiError(400, 'empty_image', 'That photo file is empty.');
@@ -56,11 +73,6 @@ export async function sanitizePhoto(photo: Buffer): Promise<ImageFile> {
   try {
     return await removeMetadata(photo, image, metadata);
   } catch (cause) {
-    throw new ApiError(
-      400,
-      'damaged_image',
-      'That photo file is incomplete or damaged.',
-      {cause},
-    );
+    throw createDamagedImageError(cause);
   }
 }

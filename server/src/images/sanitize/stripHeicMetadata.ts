@@ -11,6 +11,7 @@ interface Box {
   type: string;
   /** A view of the file's bytes. */
   body: Buffer;
+  endOffset: number;
 }
 
 /** Returns a function that reads consecutive big-endian integers. */
@@ -28,7 +29,12 @@ function createFieldReader(
   };
 }
 
-function listBoxes(bytes: Buffer, startOffset: number): Box[] {
+/** Returns consecutive boxes, up to and including the first for which `isLast` is true. */
+function listBoxes(
+  bytes: Buffer,
+  startOffset: number,
+  isLast?: (box: Box) => boolean,
+): Box[] {
   const boxes: Box[] = [];
   for (let offset = startOffset; offset + BOX_HEADER_BYTES <= bytes.length;) {
     // Size 1 announces a 64-bit size, and size 0 extends to the end.
@@ -44,10 +50,15 @@ function listBoxes(bytes: Buffer, startOffset: number): Box[] {
         `HEIC box at offset ${offset} has invalid size ${size}`,
       );
     }
-    boxes.push({
+    const box = {
       type: bytes.toString('latin1', offset + 4, offset + BOX_HEADER_BYTES),
       body: bytes.subarray(offset + headerBytes, offset + size),
-    });
+      endOffset: offset + size,
+    };
+    boxes.push(box);
+    if (isLast?.(box)) {
+      break;
+    }
     offset += size;
   }
   return boxes;
@@ -82,7 +93,7 @@ function findMetadataItemIds(itemInfo: Buffer): Set<number> {
 function* listItemExtents(
   heic: Buffer,
   metaBoxes: Box[],
-): Generator<{itemId: number; data: Buffer}> {
+): Generator<{itemId: number; data: Buffer; endOffset: number}> {
   const locations = getBoxBody(metaBoxes, 'iloc');
   const version = locations[0];
   const idBytes = version < 2 ? 2 : 4;
@@ -104,9 +115,16 @@ function* listItemExtents(
     for (let extentCount = readField(2); extentCount > 0; extentCount--) {
       readField(version > 0 ? indexBytes : 0); // extent_index
       const start = baseOffset + readField(offsetBytes);
+      const end = start + readField(lengthBytes);
+      if (end > container.length) {
+        throw new RangeError(
+          `HEIC item ${itemId} ends at ${end}, past length ${container.length}`,
+        );
+      }
       yield {
         itemId,
-        data: container.subarray(start, start + readField(lengthBytes)),
+        data: container.subarray(start, end),
+        endOffset: container.byteOffset - heic.byteOffset + end,
       };
     }
   }
@@ -114,20 +132,27 @@ function* listItemExtents(
 
 /**
  * Returns a copy with its metadata items and vendor boxes zeroed, which keeps every offset valid.
+ * Data after the last item, such as a motion photo's video, is dropped.
  * Rotation is a property of the container, so it survives. Throws for a truncated file.
  */
 export function stripHeicMetadata(original: Buffer): Buffer {
   const heic = Buffer.from(original);
-  const boxes = listBoxes(heic, 0);
-  const metaBoxes = listBoxes(getBoxBody(boxes, 'meta'), FULL_BOX_HEADER_BYTES);
+  const leadingBoxes = listBoxes(heic, 0, box => box.type === 'meta');
+  const metaBoxes = listBoxes(
+    getBoxBody(leadingBoxes, 'meta'),
+    FULL_BOX_HEADER_BYTES,
+  );
   const metadataItemIds = findMetadataItemIds(getBoxBody(metaBoxes, 'iinf'));
-  for (const {itemId, data} of listItemExtents(heic, metaBoxes)) {
+  let imageEnd = leadingBoxes.at(-1)!.endOffset;
+  for (const {itemId, data, endOffset} of listItemExtents(heic, metaBoxes)) {
+    imageEnd = Math.max(imageEnd, endOffset);
     if (metadataItemIds.has(itemId)) {
       data.fill(0);
     }
   }
+  const boxes = listBoxes(heic, 0, box => box.endOffset >= imageEnd);
   for (const box of boxes.filter(({type}) => !IMAGE_BOX_TYPES.has(type))) {
     box.body.fill(0);
   }
-  return heic;
+  return heic.subarray(0, boxes.at(-1)!.endOffset);
 }

@@ -16,7 +16,13 @@ export function registerEbayRoutes(
   const config = {auth: 'public'} as const;
   app.get(
     ENDPOINT_PATH,
-    {config, schema: {querystring: z.object({challenge_code: z.string()})}},
+    {
+      config,
+      schema: {
+        querystring: z.object({challenge_code: z.string()}),
+        response: {200: z.object({challengeResponse: z.string()})},
+      },
+    },
     async request => {
       const baseUrl =
         PUBLIC_URL?.replace(/\/$/, '') ?? `https://${request.host}`;
