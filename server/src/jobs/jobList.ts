@@ -4,6 +4,7 @@ import {refreshPricesJob} from '../prices/refreshPrices.job';
 import {pruneRateLimitsJob} from '../rateLimits/pruneRateLimits.job';
 import {sendTicketJob} from '../support/sendTicket.job';
 import type {Job} from './Job';
+import {unlockStaleJobsJob} from './unlockStaleJobs.job';
 
 export const JOBS: readonly Job<unknown>[] = [
   cleanUpImagesJob,
@@ -11,4 +12,5 @@ export const JOBS: readonly Job<unknown>[] = [
   refreshPricesJob,
   sendResetCodeJob,
   sendTicketJob,
+  unlockStaleJobsJob,
 ];
