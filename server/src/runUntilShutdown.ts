@@ -1,9 +1,12 @@
 import {inspect} from 'node:util';
 import closeWithGrace from 'close-with-grace';
+import {once} from 'es-toolkit';
 import {StartupError} from './settings/settings';
 
 /** Shorter than the 30 seconds after which container orchestrators send SIGKILL. */
 const SHUTDOWN_TIMEOUT_MS = 25_000;
+/** npm forwards these, so one sent to the process group arrives twice, and close-with-grace would exit on the second. */
+const FORWARDED_SIGNALS = ['SIGINT', 'SIGTERM'] as const;
 
 function printError(error: unknown): void {
   process.stderr.write(
@@ -16,12 +19,21 @@ export function runUntilShutdown(
   startService: () => Promise<{close(): Promise<void>}>,
 ): void {
   const startup = Promise.resolve().then(startService);
-  // A failed start is an unhandled rejection, so it also arrives here as `err`.
-  closeWithGrace({delay: SHUTDOWN_TIMEOUT_MS}, async ({err: error}) => {
-    if (error) {
-      printError(error);
-    }
+  const closeService = once(async () => {
     const service = await startup.catch(() => null);
     await service?.close();
   });
+  const {close} = closeWithGrace(
+    {delay: SHUTDOWN_TIMEOUT_MS, skip: [...FORWARDED_SIGNALS]},
+    // A failed start is an unhandled rejection, so it also arrives here as `err`.
+    async ({err: error}) => {
+      if (error) {
+        printError(error);
+      }
+      await closeService();
+    },
+  );
+  for (const signal of FORWARDED_SIGNALS) {
+    process.on(signal, close);
+  }
 }
