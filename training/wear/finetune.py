@@ -20,9 +20,16 @@ def main() -> None:
     library = ArtworkLibrary(sampler, options.data_directory)
     cards = load_graded_cards()
     for fold_index in sorted({card.fold_index for card in cards}):
-        finetuning = FINETUNINGS[options.network](sampler, library, [card for card in cards if card.fold_index != fold_index])
+        finetuning = FINETUNINGS[options.network](
+            sampler, library, [card for card in cards if card.fold_index != fold_index]
+        )
         finetuning.network.load_state_dict(torch.load(OUTPUT_DIRECTORY / f"{options.network}-pretrained.pt"))
-        train_network(finetuning.to(memory_format=torch.channels_last), finetuning.compute_losses, options.step_count, finetuning.LEARNING_RATE)
+        train_network(
+            finetuning.to(memory_format=torch.channels_last),
+            finetuning.compute_losses,
+            options.step_count,
+            finetuning.LEARNING_RATE,
+        )
         torch.save(finetuning.network.state_dict(), OUTPUT_DIRECTORY / f"{options.network}-fold-{fold_index}.pt")
 
 

@@ -28,7 +28,9 @@ def compute_size_loss(encoded_size: Tensor, size: Tensor, unit: float, tolerance
     return functional.smooth_l1_loss(encoded_size, torch.log1p(size / unit), beta=tolerance)
 
 
-def compute_border_losses(network: BorderNetwork, edge_samples: Sequence[Sample], corner_samples: Sequence[Sample]) -> Losses:
+def compute_border_losses(
+    network: BorderNetwork, edge_samples: Sequence[Sample], corner_samples: Sequence[Sample]
+) -> Losses:
     strips, depths_mm = stack_samples(edge_samples)
     patches, corner_labels = stack_samples(corner_samples)
     edges, corners = network.encode_edges(strips), network.encode_corners(patches)
@@ -41,7 +43,9 @@ def compute_border_losses(network: BorderNetwork, edge_samples: Sequence[Sample]
     }
 
 
-def compute_surface_losses(network: SurfaceNetwork, samples: Sequence[Sample], false_positive_weight: float = 0) -> Losses:
+def compute_surface_losses(
+    network: SurfaceNetwork, samples: Sequence[Sample], false_positive_weight: float = 0
+) -> Losses:
     """Returns each channel's cross-entropy. A clean cell's weight grows by `false_positive_weight` times its probability."""
     patches, labels = stack_samples(samples)
     logits = network(patches)

@@ -4,7 +4,14 @@ import torch
 from torch import Tensor, nn
 from torch.nn import functional
 
-from .layout import CORNER_PATCH_PIXELS, CORNER_ZONE_PIXELS, EDGE_CELL_PIXELS, EDGE_STRIP_PIXELS, MARGIN_PIXELS, SURFACE_INSET_PIXELS
+from .layout import (
+    CORNER_PATCH_PIXELS,
+    CORNER_ZONE_PIXELS,
+    EDGE_CELL_PIXELS,
+    EDGE_STRIP_PIXELS,
+    MARGIN_PIXELS,
+    SURFACE_INSET_PIXELS,
+)
 
 # Sizes are regressed as log(1 + size / unit): errors are absolute below the unit and relative above it.
 EDGE_DEPTH_UNIT_MM = 0.03
@@ -24,11 +31,26 @@ class Stem(nn.Conv2d):
 
 
 def create_stem(channel_count: int, kernel_size: int, stride: int) -> nn.Sequential:
-    return nn.Sequential(Stem(3, channel_count, kernel_size, stride, (kernel_size - stride) // 2, bias=False), nn.BatchNorm2d(channel_count), nn.ReLU(True))
+    return nn.Sequential(
+        Stem(3, channel_count, kernel_size, stride, (kernel_size - stride) // 2, bias=False),
+        nn.BatchNorm2d(channel_count),
+        nn.ReLU(True),
+    )
 
 
-def create_block(input_count: int, output_count: int, kernel_size: int | tuple[int, int] = 3, stride: int = 1, padding: int | tuple[int, int] = 1, dilation: int = 1) -> nn.Sequential:
-    return nn.Sequential(nn.Conv2d(input_count, output_count, kernel_size, stride, padding, dilation, bias=False), nn.BatchNorm2d(output_count), nn.ReLU(True))
+def create_block(
+    input_count: int,
+    output_count: int,
+    kernel_size: int | tuple[int, int] = 3,
+    stride: int = 1,
+    padding: int | tuple[int, int] = 1,
+    dilation: int = 1,
+) -> nn.Sequential:
+    return nn.Sequential(
+        nn.Conv2d(input_count, output_count, kernel_size, stride, padding, dilation, bias=False),
+        nn.BatchNorm2d(output_count),
+        nn.ReLU(True),
+    )
 
 
 class Residual(nn.Sequential):
@@ -41,7 +63,13 @@ class BorderNetwork(nn.Module):
 
     def __init__(self) -> None:
         super().__init__()
-        self.trunk = nn.Sequential(create_stem(16, 4, 2), create_block(16, 16), create_block(16, 32, stride=2), Residual(create_block(32, 32)), create_block(32, 48, stride=2))
+        self.trunk = nn.Sequential(
+            create_stem(16, 4, 2),
+            create_block(16, 16),
+            create_block(16, 32, stride=2),
+            Residual(create_block(32, 32)),
+            create_block(32, 48, stride=2),
+        )
         self.edge_head = nn.Sequential(
             create_block(48, 64, (EDGE_STRIP_PIXELS // EDGE_CELL_PIXELS, 1), padding=0),
             Residual(create_block(64, 64, (1, 3), padding=(0, 1))),
@@ -94,7 +122,14 @@ class SurfaceNetwork(nn.Sequential):
 def crop_corners(side: Tensor) -> Tensor:
     """Returns the corners, clockwise from the top left, each mirrored into a top left corner."""
     size = CORNER_PATCH_PIXELS
-    return torch.cat([side[..., :size, :size], side[..., :size, -size:].flip(3), side[..., -size:, -size:].flip(2, 3), side[..., -size:, :size].flip(2)])
+    return torch.cat(
+        [
+            side[..., :size, :size],
+            side[..., :size, -size:].flip(3),
+            side[..., -size:, -size:].flip(2, 3),
+            side[..., -size:, :size].flip(2),
+        ]
+    )
 
 
 def crop_edges(side: Tensor) -> tuple[Tensor, Tensor]:

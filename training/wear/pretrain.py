@@ -19,13 +19,21 @@ def main() -> None:
     options = configure_stage(__doc__, {"border": 6500, "surface": 7000})
     sampler = Sampler(options.seed)
     library = ArtworkLibrary(sampler, options.data_directory)
-    network = (BorderNetwork() if options.network == "border" else SurfaceNetwork()).to(memory_format=torch.channels_last)
+    network = (BorderNetwork() if options.network == "border" else SurfaceNetwork()).to(
+        memory_format=torch.channels_last
+    )
 
     def compute_losses() -> Losses:
         batch = range(BATCH_SIZE)
         if isinstance(network, BorderNetwork):
-            return compute_border_losses(network, [synthesize_edge(sampler, library) for _ in batch], [synthesize_corner(sampler, library) for _ in batch])
-        return compute_surface_losses(network, [synthesize_surface(sampler, library.sample_artwork(sampler, SURFACE_SAMPLE_SHAPE)) for _ in batch])
+            return compute_border_losses(
+                network,
+                [synthesize_edge(sampler, library) for _ in batch],
+                [synthesize_corner(sampler, library) for _ in batch],
+            )
+        return compute_surface_losses(
+            network, [synthesize_surface(sampler, library.sample_artwork(sampler, SURFACE_SAMPLE_SHAPE)) for _ in batch]
+        )
 
     train_network(network, compute_losses, options.step_count, LEARNING_RATE)
     torch.save(network.state_dict(), OUTPUT_DIRECTORY / f"{options.network}-pretrained.pt")

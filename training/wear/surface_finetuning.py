@@ -42,9 +42,13 @@ class SurfaceFinetuning(nn.Module):
         super().__init__()
         self.sampler, self.library = sampler, library
         self.network = SurfaceNetwork()
-        self.clean_sides = [get_surface_image(side) for card in cards if card.grade >= MIN_CLEAN_GRADE for side in card.sides]
+        self.clean_sides = [
+            get_surface_image(side) for card in cards if card.grade >= MIN_CLEAN_GRADE for side in card.sides
+        ]
         # Backs repeat a few designs, so what stands out on a worn back is damage and not artwork.
-        self.worn_backs = [get_surface_image(side) for card in cards if card.grade <= MAX_WORN_GRADE for side in card.sides[1:]]
+        self.worn_backs = [
+            get_surface_image(side) for card in cards if card.grade <= MAX_WORN_GRADE for side in card.sides[1:]
+        ]
         self.hard_negatives: list[ByteImage] = []
         self.worn_patches: list[ByteImage] = []
         self.step_index = 0
@@ -64,16 +68,25 @@ class SurfaceFinetuning(nn.Module):
         return patches
 
     def synthesize_sample(self) -> Sample:
-        source = self.sampler.choices(("library", "clean_side", "hard_negative"), (30, 30, min(len(self.hard_negatives), 40)))[0]
+        source = self.sampler.choices(
+            ("library", "clean_side", "hard_negative"), (30, 30, min(len(self.hard_negatives), 40))
+        )[0]
         if source == "library":
-            return synthesize_surface(self.sampler, self.library.sample_artwork(self.sampler, SURFACE_SAMPLE_SHAPE), PAINTERS)
+            return synthesize_surface(
+                self.sampler, self.library.sample_artwork(self.sampler, SURFACE_SAMPLE_SHAPE), PAINTERS
+            )
         textures = self.clean_sides if source == "clean_side" else self.hard_negatives[-RECENT_PATCH_COUNT:]
-        return synthesize_surface(self.sampler, crop_texture(self.sampler, self.sampler.choice(textures), SURFACE_SAMPLE_SHAPE), PAINTERS)
+        return synthesize_surface(
+            self.sampler, crop_texture(self.sampler, self.sampler.choice(textures), SURFACE_SAMPLE_SHAPE), PAINTERS
+        )
 
     def compute_worn_loss(self) -> Tensor:
         """Requires a crease or a scratch in a few cells, wherever they are, of each patch mined from a worn card."""
         patches = self.sampler.choices(self.worn_patches[-RECENT_PATCH_COUNT:], k=WORN_BATCH_SIZE)
-        images = [simulate_capture(self.sampler, crop_texture(self.sampler, patch, SURFACE_SAMPLE_SHAPE), 0) for patch in patches]
+        images = [
+            simulate_capture(self.sampler, crop_texture(self.sampler, patch, SURFACE_SAMPLE_SHAPE), 0)
+            for patch in patches
+        ]
         logits = self.network(stack_images(images))[:, :2].amax(1).flatten(1)
         return WORN_LOSS_WEIGHT * functional.softplus(-logits.topk(WORN_CELL_COUNT).values).mean()
 
@@ -82,8 +95,12 @@ class SurfaceFinetuning(nn.Module):
         self.network.eval()
         self.step_index += 1
         if self.step_index % 2 == 0:
-            self.hard_negatives += self.mine_patches(self.clean_sides if self.sampler.sample_bool(0.7) else self.library.photos, 3)
+            self.hard_negatives += self.mine_patches(
+                self.clean_sides if self.sampler.sample_bool(0.7) else self.library.photos, 3
+            )
         if self.step_index >= WORN_START_STEP and self.step_index % 5 == 0:
             self.worn_patches += self.mine_patches(self.worn_backs, 2)
-        losses = compute_surface_losses(self.network, [self.synthesize_sample() for _ in range(PAINTED_BATCH_SIZE)], FALSE_POSITIVE_WEIGHT)
+        losses = compute_surface_losses(
+            self.network, [self.synthesize_sample() for _ in range(PAINTED_BATCH_SIZE)], FALSE_POSITIVE_WEIGHT
+        )
         return {**losses, "worn": self.compute_worn_loss()} if self.worn_patches else losses

@@ -8,7 +8,7 @@ from pathlib import Path
 import cv2
 import numpy as np
 
-from .raster import blend_layer, cover_band, cover_positive, expand_channels, fill_image, sample_axes
+from .raster import blend_layer, cover_band, cover_positive, expand_channels, sample_axes
 from .sampler import ByteImage, FloatArray, Sampler
 
 # A card that fills three quarters of a photo of this size is near the model's resolution.
@@ -26,7 +26,9 @@ def load_photo_textures(data_directory: Path) -> list[ByteImage]:
         for name in filter(None, (row["frontPath"], row["backPath"]) if row["hasCard"] else ()):
             photo = cv2.imread(str(data_directory / "identity" / name), cv2.IMREAD_COLOR_RGB)
             scale = PHOTO_LONG_SIDE_PIXELS / max(photo.shape)
-            photo = cv2.resize(photo, None, fx=scale, fy=scale, interpolation=cv2.INTER_AREA if scale < 1 else cv2.INTER_CUBIC)
+            photo = cv2.resize(
+                photo, None, fx=scale, fy=scale, interpolation=cv2.INTER_AREA if scale < 1 else cv2.INTER_CUBIC
+            )
             top, left = (round(size * PHOTO_BORDER_FRACTION) for size in photo.shape[:2])
             textures.append(photo[top:-top, left:-left].copy())
     return textures
@@ -44,18 +46,43 @@ def draw_vector_artwork(sampler: Sampler) -> ByteImage:
         thickness = round(sampler.sample_log_uniform(2, 16))
         kind = sampler.choice(("polygon", "ellipse", "rectangle", "rays", "rings", "hatching", "dots", "text", "text"))
         if kind == "polygon":
-            points = np.array([[(sampler.gauss(x, 200), sampler.gauss(y, 200)) for _ in range(sampler.randint(3, 6))]], np.int32)
+            points = np.array(
+                [[(sampler.gauss(x, 200), sampler.gauss(y, 200)) for _ in range(sampler.randint(3, 6))]], np.int32
+            )
             cv2.fillPoly(layer, points, (sampler.sample_color() * 255).tolist(), cv2.LINE_AA)
             if sampler.sample_bool(0.5):
                 cv2.polylines(layer, points, True, color, thickness, cv2.LINE_AA)
         elif kind == "ellipse":
             axes = (sampler.randint(20, 300), sampler.randint(20, 300))
-            cv2.ellipse(layer, (x, y), axes, sampler.uniform(0, 180), 0, 360, color, sampler.choice((thickness, -1)), cv2.LINE_AA)
+            cv2.ellipse(
+                layer,
+                (x, y),
+                axes,
+                sampler.uniform(0, 180),
+                0,
+                360,
+                color,
+                sampler.choice((thickness, -1)),
+                cv2.LINE_AA,
+            )
         elif kind == "rectangle":
-            cv2.rectangle(layer, (x, y), (sampler.randint(-size, 2 * size), sampler.randint(-size, 2 * size)), color, sampler.choice((thickness, 1, -1)))
+            cv2.rectangle(
+                layer,
+                (x, y),
+                (sampler.randint(-size, 2 * size), sampler.randint(-size, 2 * size)),
+                color,
+                sampler.choice((thickness, 1, -1)),
+            )
         elif kind == "rays":
             for angle in np.linspace(0, math.tau, sampler.randint(14, 40)):
-                cv2.line(layer, (x, y), (round(x + 350 * math.cos(angle)), round(y + 350 * math.sin(angle))), color, thickness, cv2.LINE_AA)
+                cv2.line(
+                    layer,
+                    (x, y),
+                    (round(x + 350 * math.cos(angle)), round(y + 350 * math.sin(angle))),
+                    color,
+                    thickness,
+                    cv2.LINE_AA,
+                )
         elif kind == "rings":
             for radius in range(30, sampler.randint(100, 600), sampler.randint(20, 100)):
                 cv2.circle(layer, (x, y), radius, color, thickness, cv2.LINE_AA)
@@ -65,12 +92,28 @@ def draw_vector_artwork(sampler: Sampler) -> ByteImage:
                 cv2.line(layer, (offset, 0), (offset + shear, size), color, min(thickness, 6), cv2.LINE_AA)
         elif kind == "dots":
             for _ in range(sampler.randint(5, 80)):
-                cv2.circle(layer, (sampler.randrange(size), sampler.randrange(size)), sampler.randint(1, thickness), color, -1, cv2.LINE_AA)
+                cv2.circle(
+                    layer,
+                    (sampler.randrange(size), sampler.randrange(size)),
+                    sampler.randint(1, thickness),
+                    color,
+                    -1,
+                    cv2.LINE_AA,
+                )
         else:
             scale = sampler.sample_log_uniform(1, 5)
             for row_index in range(sampler.randint(1, 4)):
                 text = "".join(sampler.choices(string.ascii_letters + string.digits + "   /-", k=24))
-                cv2.putText(layer, text, (x - size // 2, y + round(34 * scale * row_index)), sampler.randrange(8), scale, color, sampler.randint(1, 4), cv2.LINE_AA)
+                cv2.putText(
+                    layer,
+                    text,
+                    (x - size // 2, y + round(34 * scale * row_index)),
+                    sampler.randrange(8),
+                    scale,
+                    color,
+                    sampler.randint(1, 4),
+                    cv2.LINE_AA,
+                )
         opacity = min(1, sampler.uniform(0.12, 1.5))
         image = cv2.addWeighted(layer, opacity, image, 1 - opacity, 0)
     return cv2.resize(image, None, fx=0.5, fy=0.5, interpolation=cv2.INTER_AREA)
@@ -109,6 +152,8 @@ def add_finish(sampler: Sampler, image: FloatArray) -> FloatArray:
         image = blend_layer(image, sampler.sample_color((0, 0.5), (0.8, 1)), sparkles * sampler.uniform(0.4, 1))
     if sampler.sample_bool(0.2):
         along, across = sample_axes(sampler, shape)
-        glare = cover_band(across, sampler.uniform(1.5, 12), sampler.uniform(0.7, 8)) * cover_band(along + 3, sampler.uniform(5, 40), 4)
+        glare = cover_band(across, sampler.uniform(1.5, 12), sampler.uniform(0.7, 8)) * cover_band(
+            along + 3, sampler.uniform(5, 40), 4
+        )
         image = blend_layer(image, sampler.sample_color((0, 0.4), (0.9, 1)), glare * sampler.uniform(0.1, 0.9))
     return image

@@ -53,7 +53,9 @@ def paint_card_face(sampler: Sampler, library: ArtworkLibrary, edges: list[CardE
     face = fill_image(shape, sample_border_color(sampler))
     face += expand_channels(sampler.sample_noise(shape, 0.1, 8) * sampler.sample_log_uniform(0.003, 0.035))
     if sampler.sample_bool(0.1):
-        ray = cover_band(sample_axes(sampler, shape)[1], sampler.sample_log_uniform(0.2, 10), sampler.sample_log_uniform(0.08, 0.6))
+        ray = cover_band(
+            sample_axes(sampler, shape)[1], sampler.sample_log_uniform(0.2, 10), sampler.sample_log_uniform(0.08, 0.6)
+        )
         face = blend_layer(face, sampler.sample_color((0, 0.2), (0.8, 1)), ray)
     border_mm = sampler.uniform(1.2, 4.5)
     frame_depth_mm = np.minimum.reduce([edge.depth_mm - border_mm * sampler.uniform(0.7, 1.3) for edge in edges])
@@ -80,7 +82,9 @@ def paint_holder(sampler: Sampler, image: FloatArray, edges: list[CardEdge]) -> 
         modulation = 1 + sampler.sample_profile(edge.along_mm, 0.3, 8) * sampler.sample_log_uniform(0.03, 0.5)
         if sampler.sample_bool(0.6):
             glints = cover_positive(sampler.sample_noise(shape, 0.2, 0.32) - 0.4, 1) * cover_band(distance_mm, 1)
-            image = blend_layer(image, highlight, glints * cover_band(edge.along_mm - start_mm + 0.2, sampler.uniform(0.4, 1.2)))
+            image = blend_layer(
+                image, highlight, glints * cover_band(edge.along_mm - start_mm + 0.2, sampler.uniform(0.4, 1.2))
+            )
         for line_index in range(sampler.randint(0, 1), sampler.randint(2, 5)):
             width_mm = sampler.sample_log_uniform(0.06, 0.6)
             opacity = (cover_band(distance_mm, width_mm) * extent * modulation * sampler.uniform(0.15, 1)).clip(0, 1)
@@ -91,18 +95,27 @@ def paint_holder(sampler: Sampler, image: FloatArray, edges: list[CardEdge]) -> 
 
 def paint_background(sampler: Sampler, library: ArtworkLibrary, edges: list[CardEdge]) -> FloatArray:
     shape = edges[0].depth_mm.shape
-    saturation, value = sampler.choices((((0, 0.4), (0, 0.22)), ((0, 0.25), (0.2, 0.75)), ((0, 0.12), (0.7, 1)), ((0.2, 1), (0.2, 1))), (3, 3, 2, 2))[0]
+    saturation, value = sampler.choices(
+        (((0, 0.4), (0, 0.22)), ((0, 0.25), (0.2, 0.75)), ((0, 0.12), (0.7, 1)), ((0.2, 1), (0.2, 1))), (3, 3, 2, 2)
+    )[0]
     image = fill_image(shape, sampler.sample_color(saturation, value))
     if sampler.sample_bool(0.1):
         image += (crop_texture(sampler, sampler.choice(library.photos), shape) - image) * sampler.uniform(0.3, 1)
     is_wood = sampler.sample_bool(0.2)
-    texture = sampler.sample_profile(sample_axes(sampler, shape)[1], 0.2, 1.3) if is_wood else sampler.sample_noise(shape, 0.1, 2)
+    texture = (
+        sampler.sample_profile(sample_axes(sampler, shape)[1], 0.2, 1.3)
+        if is_wood
+        else sampler.sample_noise(shape, 0.1, 2)
+    )
     image += expand_channels(texture * sampler.sample_log_uniform(0.003, 0.08))
     if sampler.sample_bool(0.1):
         # Woven fabric or mesh.
         frequency = math.tau / sampler.sample_log_uniform(0.4, 2.5)
         along, across = sample_axes(sampler, shape)
-        image += expand_channels((np.sin(along * frequency) * np.sin(across * frequency) + 0.2 * texture) * sampler.sample_log_uniform(0.06, 0.45))
+        image += expand_channels(
+            (np.sin(along * frequency) * np.sin(across * frequency) + 0.2 * texture)
+            * sampler.sample_log_uniform(0.06, 0.45)
+        )
     return paint_holder(sampler, image, edges) if sampler.sample_bool(0.5) else image
 
 
@@ -114,7 +127,9 @@ def paint_cut_face(sampler: Sampler, face: FloatArray, edges: list[CardEdge], de
     facing = cover_positive(depth_mm - edge.depth_mm + sampler.sample_log_uniform(0.5, 8), 1)
     opacity = sampler.uniform(0.15, 0.9) * (1 + 0.12 * sampler.sample_noise(depth_mm.shape, 3, 13))
     color = sampler.sample_color((0, 0.25), (0.6, 1) if sampler.sample_bool(0.75) else (0, 0.3))
-    return blend_layer(face, color, cover_positive(sampler.sample_log_uniform(0.02, 0.18) - depth_mm) * facing * opacity)
+    return blend_layer(
+        face, color, cover_positive(sampler.sample_log_uniform(0.02, 0.18) - depth_mm) * facing * opacity
+    )
 
 
 def compose_scene(sampler: Sampler, face: FloatArray, background: FloatArray, depth_mm: FloatArray) -> FloatArray:
@@ -141,4 +156,6 @@ def paint_finger(sampler: Sampler, scene: FloatArray) -> FloatArray:
     depth_mm = radius_mm - np.hypot(x - sampler.uniform(-3, 14), y + radius_mm - sampler.uniform(1.5, 9))
     scene = blend_layer(scene, 0.0, cover_positive(depth_mm + 0.2, 1) * sampler.uniform(0, 0.5))
     skin = fill_image(scene.shape, sampler.sample_color((0.2, 0.55), (0.35, 0.95), (0.01, 0.09)))
-    return blend_layer(scene, skin * expand_channels(0.5 + 0.5 * cover_positive(depth_mm, 3)), cover_positive(depth_mm, 0.2))
+    return blend_layer(
+        scene, skin * expand_channels(0.5 + 0.5 * cover_positive(depth_mm, 3)), cover_positive(depth_mm, 0.2)
+    )

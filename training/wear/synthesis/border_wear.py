@@ -4,9 +4,24 @@ import math
 
 import numpy as np
 
-from ..layout import CORNER_PATCH_PIXELS, CORNER_ZONE_PIXELS, EDGE_CELL_PIXELS, EDGE_STRIP_PIXELS, MARGIN_PIXELS, PIXELS_PER_MM
+from ..layout import (
+    CORNER_PATCH_PIXELS,
+    CORNER_ZONE_PIXELS,
+    EDGE_CELL_PIXELS,
+    EDGE_STRIP_PIXELS,
+    MARGIN_PIXELS,
+    PIXELS_PER_MM,
+)
 from .artwork import ArtworkLibrary
-from .border_scene import CardEdge, compose_scene, paint_background, paint_card_face, paint_cut_face, paint_finger, sample_edges
+from .border_scene import (
+    CardEdge,
+    compose_scene,
+    paint_background,
+    paint_card_face,
+    paint_cut_face,
+    paint_finger,
+    sample_edges,
+)
 from .capture import simulate_capture
 from .raster import blend_layer, cover_band, cover_positive, expand_channels, get_pixel_grid
 from .sampler import LUMA_WEIGHTS, ByteImage, FloatArray, Sampler
@@ -20,33 +35,49 @@ UNIT_CORNER_AREA = 1 - math.pi / 4
 POKEMON_RADIUS_MM = 3.15
 
 
-def sample_whitening(sampler: Sampler, depth_mm: FloatArray, along_mm: FloatArray, envelope: FloatArray | float) -> FloatArray:
+def sample_whitening(
+    sampler: Sampler, depth_mm: FloatArray, along_mm: FloatArray, envelope: FloatArray | float
+) -> FloatArray:
     """Returns the coverage of exposed paper: a ragged line, separate nicks, a speckled fade or round flakes."""
     shape = depth_mm.shape
     style = sampler.choices(("line", "nicks", "fade", "flakes"), (32, 38, 17, 13))[0]
-    size_mm = sampler.sample_log_uniform(0.04, 0.3) if sampler.sample_bool(0.72) else sampler.sample_log_uniform(0.25, 1.1)
+    size_mm = (
+        sampler.sample_log_uniform(0.04, 0.3) if sampler.sample_bool(0.72) else sampler.sample_log_uniform(0.25, 1.1)
+    )
     if style == "flakes":
         width_mm = np.full(shape, -1, np.float32)
         for _ in range(sampler.randint(1, 12)):
-            offset_mm = (along_mm - sampler.uniform(float(along_mm.min()), float(along_mm.max()))) / sampler.uniform(1, 3.5)
+            offset_mm = (along_mm - sampler.uniform(float(along_mm.min()), float(along_mm.max()))) / sampler.uniform(
+                1, 3.5
+            )
             distance_mm = np.hypot(offset_mm, depth_mm - sampler.uniform(0, size_mm))
             width_mm = np.maximum(width_mm, (0.06 + size_mm * sampler.uniform(0.3, 1.1)) * envelope - distance_mm)
         return cover_positive(width_mm) * cover_positive(depth_mm)
     profile = sampler.sample_profile(along_mm, 0.3, 3.2) + 0.5 * sampler.sample_profile(along_mm, 0.2, 0.5)
-    profile = 1.4 * (profile - sampler.uniform(0, 1.4)) if style == "nicks" else 0.9 + profile * sampler.uniform(0.3, 0.8)
+    profile = (
+        1.4 * (profile - sampler.uniform(0, 1.4)) if style == "nicks" else 0.9 + profile * sampler.uniform(0.3, 0.8)
+    )
     raggedness = np.maximum(1 + sampler.sample_noise(shape, 0.1, 0.32) * sampler.uniform(0, 0.5), 0)
     width_mm = size_mm * profile.clip(0, 2) * raggedness * envelope
     if style == "fade":
         density = (1 - depth_mm / (2 * width_mm + 1e-3)).clip(0, 1) * (width_mm * PIXELS_PER_MM).clip(0, 1)
-        return (density * (1 + sampler.sample_noise(shape, 0, 0.2) * sampler.uniform(0, 1.2))).clip(0, 1) * cover_positive(depth_mm)
+        return (density * (1 + sampler.sample_noise(shape, 0, 0.2) * sampler.uniform(0, 1.2))).clip(
+            0, 1
+        ) * cover_positive(depth_mm)
     return cover_band(depth_mm, width_mm)
 
 
-def paint_whitening(sampler: Sampler, scene: FloatArray, face: FloatArray, coverage: FloatArray) -> tuple[FloatArray, FloatArray]:
+def paint_whitening(
+    sampler: Sampler, scene: FloatArray, face: FloatArray, coverage: FloatArray
+) -> tuple[FloatArray, FloatArray]:
     """Returns the scene with exposed paper, and each pixel's visible worn area in square millimetres."""
     face_luma = face @ LUMA_WEIGHTS
     is_soiled = face_luma[MARGIN_PIXELS + 4].mean() > 0.7 and sampler.sample_bool(0.45)
-    paper = sampler.sample_color((0.1, 0.4), (0.45, 0.75), (0.06, 0.13)) if is_soiled else sampler.sample_color((0, 0.2), (0.72, 1), (0.06, 0.16))
+    paper = (
+        sampler.sample_color((0.1, 0.4), (0.45, 0.75), (0.06, 0.13))
+        if is_soiled
+        else sampler.sample_color((0, 0.2), (0.72, 1), (0.06, 0.16))
+    )
     opacity = coverage * min(1, sampler.uniform(0.45, 1.35))
     visibility = (np.abs(face_luma - float(paper @ LUMA_WEIGHTS)) / FULL_VISIBILITY_CONTRAST).clip(0, 1)
     worn_scene = scene + blend_layer(face, paper, opacity) - face
@@ -70,7 +101,9 @@ def synthesize_edge(sampler: Sampler, library: ArtworkLibrary) -> tuple[ByteImag
         for _ in range(sampler.randint(1, 3)):
             size_mm = sampler.sample_log_uniform(0.15, 1.2)
             offset = np.abs(along_mm - sampler.uniform(-1, 9)) / (size_mm * sampler.uniform(0.6, 2) + 0.15)
-            notch = np.maximum(1 - offset ** sampler.uniform(1, 3), 0) * (1 + sampler.sample_profile(along_mm, 0.2, 0.5) * sampler.uniform(0, 0.25))
+            notch = np.maximum(1 - offset ** sampler.uniform(1, 3), 0) * (
+                1 + sampler.sample_profile(along_mm, 0.2, 0.5) * sampler.uniform(0, 0.25)
+            )
             depth_mm = np.minimum(depth_mm, cut_depth_mm - size_mm * notch)
         chipping = (cover_positive(cut_depth_mm) - cover_positive(depth_mm)) / PIXELS_PER_MM**2
         if sampler.sample_bool(0.6):
@@ -79,7 +112,9 @@ def synthesize_edge(sampler: Sampler, library: ArtworkLibrary) -> tuple[ByteImag
         offset = (along_mm - sampler.uniform(0, 8) + cut_depth_mm * sampler.gauss(0, 0.25)) / sampler.uniform(0.25, 0.9)
         hollow = np.exp(-np.minimum(offset**2 + (cut_depth_mm / sampler.uniform(0.5, 1.6)) ** 2, 20))
         depth_mm = cut_depth_mm - hollow * sampler.uniform(0.08, 0.3)
-        face = face + expand_channels(hollow * (offset + sampler.gauss(0, 0.2)) * sampler.choice((-1, 1)) * sampler.uniform(0.25, 0.7))
+        face = face + expand_channels(
+            hollow * (offset + sampler.gauss(0, 0.2)) * sampler.choice((-1, 1)) * sampler.uniform(0.25, 0.7)
+        )
         denting = hollow * cover_positive(cut_depth_mm) / PIXELS_PER_MM**2
     if sampler.sample_bool(0.5):
         envelope = cover_positive(sampler.sample_profile(along_mm, 3, 8) + 0.4, 1) if sampler.sample_bool(0.5) else 1.0
@@ -90,7 +125,9 @@ def synthesize_edge(sampler: Sampler, library: ArtworkLibrary) -> tuple[ByteImag
         scene, whitening = paint_whitening(sampler, scene, face, coverage)
     elif damage == "none" and sampler.sample_bool(0.08):
         scene = paint_finger(sampler, scene)
-    return simulate_capture(sampler, scene, 0.25), np.stack([average_edge_cells(area) for area in (whitening, chipping, denting)])
+    return simulate_capture(sampler, scene, 0.25), np.stack(
+        [average_edge_cells(area) for area in (whitening, chipping, denting)]
+    )
 
 
 def round_corner(edges: list[CardEdge], radii_mm: tuple[float, float], exponent: float) -> FloatArray:
@@ -121,7 +158,9 @@ def sample_corner_whitening(sampler: Sampler, depth_mm: FloatArray, radius_mm: f
         reach_mm = (math.sqrt(2) - 1) * radius_mm + sampler.sample_log_uniform(0.3, 3)
         distance_mm = np.hypot(x, y) if sampler.sample_bool(0.6) else (x + y) / math.sqrt(2)
         raggedness_mm = sampler.sample_noise(depth_mm.shape, 0.1, 0.8) * sampler.uniform(0, 0.18) * reach_mm
-        return cover_positive(reach_mm - distance_mm + raggedness_mm, sampler.sample_log_uniform(0.08, 1.2)) * cover_positive(depth_mm)
+        return cover_positive(
+            reach_mm - distance_mm + raggedness_mm, sampler.sample_log_uniform(0.08, 1.2)
+        ) * cover_positive(depth_mm)
     spread_mm = sampler.uniform(0.6, 2.5) + radius_mm * sampler.uniform(0, 0.8)
     envelope = 1.3 * np.exp(-np.minimum(((x - y - sampler.gauss(0, 0.3 * radius_mm)) / spread_mm) ** 2, 20))
     return sample_whitening(sampler, depth_mm, x - y, envelope if sampler.sample_bool(0.7) else 1.0)
@@ -151,7 +190,9 @@ def synthesize_corner(sampler: Sampler, library: ArtworkLibrary) -> tuple[ByteIm
         scene, whitening = paint_whitening(sampler, scene, face, sample_corner_whitening(sampler, depth_mm, radius_mm))
         whitening_mm2 = sum_corner_zone(whitening)
     image = simulate_capture(sampler, scene, 0.25 if is_die_cut else 0.5)
-    return image.transpose(1, 0, 2) if sampler.sample_bool(0.5) else image, np.array([whitening_mm2, radius_mm, is_die_cut], np.float32)
+    return image.transpose(1, 0, 2) if sampler.sample_bool(0.5) else image, np.array(
+        [whitening_mm2, radius_mm, is_die_cut], np.float32
+    )
 
 
 def get_outline_edges(shape: tuple[int, ...]) -> list[CardEdge]:
@@ -163,7 +204,9 @@ def get_outline_edges(shape: tuple[int, ...]) -> list[CardEdge]:
 def whiten_real_edge(sampler: Sampler, strip: FloatArray) -> tuple[ByteImage, FloatArray]:
     """Like `synthesize_edge`, on the photo of an undamaged edge."""
     edge = get_outline_edges(strip.shape)[0]
-    scene, whitening = paint_whitening(sampler, strip, strip, sample_whitening(sampler, edge.depth_mm, edge.along_mm, 1.0))
+    scene, whitening = paint_whitening(
+        sampler, strip, strip, sample_whitening(sampler, edge.depth_mm, edge.along_mm, 1.0)
+    )
     return simulate_capture(sampler, scene, 0.1), np.pad(average_edge_cells(whitening)[None], ((0, 2), (0, 0)))
 
 
@@ -172,4 +215,6 @@ def whiten_real_corner(sampler: Sampler, patch: FloatArray, is_die_cut: bool) ->
     radius_mm = POKEMON_RADIUS_MM if is_die_cut else 0.08
     depth_mm = round_corner(get_outline_edges(patch.shape), (radius_mm, radius_mm), 2)
     scene, whitening = paint_whitening(sampler, patch, patch, sample_corner_whitening(sampler, depth_mm, radius_mm))
-    return simulate_capture(sampler, scene, 0.1), np.array([sum_corner_zone(whitening), radius_mm, is_die_cut], np.float32)
+    return simulate_capture(sampler, scene, 0.1), np.array(
+        [sum_corner_zone(whitening), radius_mm, is_die_cut], np.float32
+    )

@@ -31,12 +31,24 @@ def simulate_capture(sampler: Sampler, image: FloatArray, low_resolution_probabi
         image = cv2.GaussianBlur(image, (5, 5), sampler.sample_log_uniform(0.35, 0.9))
     is_low_resolution = sampler.sample_bool(low_resolution_probability)
     if is_low_resolution or sampler.sample_bool(0.5):
-        scale = sampler.sample_log_uniform(MIN_SOURCE_PIXELS_PER_MM / PIXELS_PER_MM, 0.7) if is_low_resolution else sampler.uniform(0.7, 1)
-        image = cv2.resize(image, (round(width * scale), round(height * scale)), interpolation=cv2.INTER_AREA if is_low_resolution else cv2.INTER_CUBIC)
-    image = image + expand_channels(sampler.sample_noise(image.shape, 0, 0.13) * sampler.sample_log_uniform(0.002, 0.022))
+        scale = (
+            sampler.sample_log_uniform(MIN_SOURCE_PIXELS_PER_MM / PIXELS_PER_MM, 0.7)
+            if is_low_resolution
+            else sampler.uniform(0.7, 1)
+        )
+        image = cv2.resize(
+            image,
+            (round(width * scale), round(height * scale)),
+            interpolation=cv2.INTER_AREA if is_low_resolution else cv2.INTER_CUBIC,
+        )
+    image = image + expand_channels(
+        sampler.sample_noise(image.shape, 0, 0.13) * sampler.sample_log_uniform(0.002, 0.022)
+    )
     if sampler.sample_bool(0.4):
         amount = sampler.uniform(0.2, 1.4)
-        image = cv2.addWeighted(image, 1 + amount, cv2.GaussianBlur(image, (7, 7), sampler.uniform(0.6, 1.5)), -amount, 0)
+        image = cv2.addWeighted(
+            image, 1 + amount, cv2.GaussianBlur(image, (7, 7), sampler.uniform(0.6, 1.5)), -amount, 0
+        )
     photo = vary_exposure(sampler, image)
     if sampler.sample_bool(0.7):
         photo = compress_jpeg(photo, sampler.randint(60, 95))

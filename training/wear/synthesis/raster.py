@@ -31,7 +31,9 @@ def cover_positive(distance_mm: FloatArray, softness_mm: float = 1 / PIXELS_PER_
     return (distance_mm * (1 / softness_mm) + 0.5).clip(0, 1)
 
 
-def cover_band(distance_mm: FloatArray, width_mm: FloatArray | float, softness_mm: float = 1 / PIXELS_PER_MM) -> FloatArray:
+def cover_band(
+    distance_mm: FloatArray, width_mm: FloatArray | float, softness_mm: float = 1 / PIXELS_PER_MM
+) -> FloatArray:
     """Returns each pixel's coverage by the region where `distance_mm` is between 0 and `width_mm`."""
     return cover_positive(distance_mm, softness_mm) - cover_positive(distance_mm - width_mm, softness_mm)
 

@@ -45,7 +45,9 @@ class Sampler(random.Random):
 
     def sample_noise(self, shape: tuple[int, ...], min_scale_mm: float, max_scale_mm: float) -> FloatArray:
         """Returns a read-only field of unit variance whose feature size lies between the two scales."""
-        tiles = [tile for tile, scale in zip(self.noise_tiles, NOISE_SCALES_MM) if min_scale_mm <= scale <= max_scale_mm]
+        tiles = [
+            tile for tile, scale in zip(self.noise_tiles, NOISE_SCALES_MM) if min_scale_mm <= scale <= max_scale_mm
+        ]
         return self.sample_crop(self.choice(tiles), shape)
 
     def sample_profile(self, position_mm: FloatArray, min_scale_mm: float, max_scale_mm: float) -> FloatArray:
@@ -53,5 +55,12 @@ class Sampler(random.Random):
         profile = self.sample_noise((1, NOISE_TILE_PIXELS), min_scale_mm, max_scale_mm)[0]
         return profile.take((position_mm * PIXELS_PER_MM + NOISE_TILE_PIXELS / 2).astype(np.intp), mode="clip")
 
-    def sample_color(self, saturation: tuple[float, float] = (0, 1), value: tuple[float, float] = (0.05, 1), hue: tuple[float, float] = (0, 1)) -> FloatArray:
-        return np.array(colorsys.hsv_to_rgb(self.uniform(*hue), self.uniform(*saturation), self.uniform(*value)), np.float32)
+    def sample_color(
+        self,
+        saturation: tuple[float, float] = (0, 1),
+        value: tuple[float, float] = (0.05, 1),
+        hue: tuple[float, float] = (0, 1),
+    ) -> FloatArray:
+        return np.array(
+            colorsys.hsv_to_rgb(self.uniform(*hue), self.uniform(*saturation), self.uniform(*value)), np.float32
+        )
