@@ -1,6 +1,6 @@
 import type {Defect, GradeRange, WearScores} from '@mintgauge/core';
 import {mapValues} from 'es-toolkit';
-import fittedCalibration from '../../models/wear-calibration.json';
+import fittedCalibration from '../../models/wear-calibration.json' with {type: 'json'};
 import {collectEvidence} from './collectEvidence';
 import {
   computeDamages,
