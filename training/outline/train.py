@@ -1,9 +1,11 @@
 """Trains card-locator.onnx or card-edges.onnx. Run `python -m training.outline.train --help` in the project root."""
 
 import argparse
+import functools
 import random
 from collections.abc import Callable, Iterator
 from pathlib import Path
+from typing import NamedTuple
 
 import torch
 from torch import Tensor
@@ -29,6 +31,17 @@ LOCATOR_SCENE_WEIGHTS = {
 }
 EDGE_SCENE_WEIGHTS = {scenes.render_card_scene: 46, scenes.render_substituted_scene: 20, scenes.sample_real_scene: 34}
 POOL_SIZE = 400
+LOCATOR_STEP_COUNT = 7000
+
+
+class EdgeStage(NamedTuple):
+    step_count: int
+    learning_rate: float
+    allows_distant_edges: bool
+
+
+NEAR_EDGE_STAGE = EdgeStage(4400, 6e-3, allows_distant_edges=False)
+DISTANT_EDGE_STAGE = EdgeStage(2400, 3e-3, allows_distant_edges=True)
 
 
 def generate_batches(
@@ -66,23 +79,30 @@ def compute_edge_losses(network: EdgeNetwork, batch: list[Tensor]) -> dict[str, 
     return {"row": -(targets * log_probabilities).sum(2).mean()}
 
 
-def train_locator(dataset: Dataset, step_count: int, output_directory: Path) -> None:
+def train_locator(dataset: Dataset, output_directory: Path) -> None:
     options = SceneOptions(dataset, (240, 240), LOCATOR_PIXELS_PER_MM)
     batches = generate_batches(lambda: sample_scene(LOCATOR_SCENE_WEIGHTS, options), views.create_locator_example, 20, 6)
     network = LocatorNetwork().to(memory_format=torch.channels_last)
-    train_network(network, lambda: compute_locator_losses(network, next(batches)), step_count)
+    train_network(network, lambda: compute_locator_losses(network, next(batches)), LOCATOR_STEP_COUNT)
     example_input = torch.zeros(1, 4, views.LOCATOR_SIZE, views.LOCATOR_SIZE)
     export_onnx(network, example_input, output_directory / "card-locator.onnx", ["mask", "card", "holder"])
 
 
-def train_edges(dataset: Dataset, step_count: int, output_directory: Path) -> None:
+def train_edge_stage(network: EdgeNetwork, dataset: Dataset, stage: EdgeStage) -> None:
     def render_scene() -> Scene:
         options = SceneOptions(dataset, (96, 122), random.uniform(4, EDGE_PIXELS_PER_MM))
         return sample_scene(EDGE_SCENE_WEIGHTS, options)
 
-    batches = generate_batches(render_scene, views.create_edge_example, 12, 3)
+    create_example = functools.partial(views.create_edge_example, allows_distant_edges=stage.allows_distant_edges)
+    batches = generate_batches(render_scene, create_example, batch_size=12, refresh_count=3)
+    train_network(network, lambda: compute_edge_losses(network, next(batches)), stage.step_count, stage.learning_rate)
+
+
+def train_edges(dataset: Dataset, seed: int, output_directory: Path) -> None:
     network = EdgeNetwork().to(memory_format=torch.channels_last)
-    train_network(network, lambda: compute_edge_losses(network, next(batches)), step_count)
+    train_edge_stage(network, dataset, NEAR_EDGE_STAGE)
+    seed_libraries(seed + 1)
+    train_edge_stage(network, dataset, DISTANT_EDGE_STAGE)
     example_input = torch.zeros(4, 4, views.STRIP_HEIGHT, views.STRIP_WIDTH)
     export_onnx(network, example_input, output_directory / "card-edges.onnx", ["rows"])
 
@@ -93,14 +113,14 @@ def main() -> None:
     parser.add_argument("evaluation_directory", type=Path, help="holds the sets that outlines.jsonl names")
     parser.add_argument("picture_directory", type=Path, help="searched recursively for card-free JPEG and PNG files")
     parser.add_argument("--output-directory", type=Path, default=MODEL_DIRECTORY)
-    parser.add_argument("--step-count", type=int, default=10_000)
     parser.add_argument("--seed", type=int, default=1)
     arguments = parser.parse_args()
     seed_libraries(arguments.seed)
-    is_locator = arguments.network == "locator"
-    max_pixels_per_mm = LOCATOR_PIXELS_PER_MM if is_locator else EDGE_PIXELS_PER_MM
-    dataset = load_dataset(arguments.evaluation_directory, arguments.picture_directory, max_pixels_per_mm)
-    (train_locator if is_locator else train_edges)(dataset, arguments.step_count, arguments.output_directory)
+    directories = arguments.evaluation_directory, arguments.picture_directory
+    if arguments.network == "locator":
+        train_locator(load_dataset(*directories, LOCATOR_PIXELS_PER_MM), arguments.output_directory)
+    else:
+        train_edges(load_dataset(*directories, EDGE_PIXELS_PER_MM), arguments.seed, arguments.output_directory)
 
 
 if __name__ == "__main__":

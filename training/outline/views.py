@@ -134,12 +134,16 @@ def create_locator_example(scene: Scene) -> tuple[np.ndarray, np.ndarray, np.flo
     return planes, mask, np.float32(scene.holder is not None), holder_class
 
 
-def create_edge_example(scene: Scene) -> tuple[np.ndarray, np.ndarray]:
-    """Returns the four strips of a perturbed outline, and the true edge's row coordinate in each segment of each."""
+def create_edge_example(scene: Scene, allows_distant_edges: bool) -> tuple[np.ndarray, np.ndarray]:
+    """Returns the four strips of a perturbed outline, and the true edge's row coordinate in each segment of each.
+
+    With `allows_distant_edges`, the edge can lie outside its strip, and the strip's nearest row is the target.
+    """
     frame = sample_frame(scene, scene.corners, 0.35)
     corners = scene.corners[sample_corner_order()]
-    error_mm = uniform(0.6, 2.4)
-    margins = (np.random.normal(0, error_mm, 4) + random.gauss(0, error_mm / 2)).clip(-5.5, 5.5)
+    max_error_mm, limit_mm = (5.0, 11.5) if allows_distant_edges else (2.4, 5.5)
+    error_mm = uniform(0.6, max_error_mm)
+    margins = (np.random.normal(0, error_mm, 4) + random.gauss(0, error_mm / 2)).clip(-limit_mm, limit_mm)
     proposal = expand_corners(corners, margins, sample_log_uniform(0.04, 1.3))
     half_depth = STRIP_HALF_DEPTH_MM * uniform(0.88, 1.12)
     strip_rectangle = get_rectangle_corners(0, 0, SEGMENT_COUNT, STRIP_HEIGHT)
@@ -152,4 +156,5 @@ def create_edge_example(scene: Scene) -> tuple[np.ndarray, np.ndarray]:
         strips.append(project_card_points(proposal[order], strip_mm))
         start, end = transform_points(compute_homography(strips[-1], strip_rectangle), corners[order[:2]])
         rows.append(start[1] + (np.arange(SEGMENT_COUNT) + 0.5 - start[0]) * (end[1] - start[1]) / (end[0] - start[0]))
-    return sample_planes(scene, frame, strips, (STRIP_WIDTH, STRIP_HEIGHT), (4, 1)), np.array(rows, np.float32)
+    targets = np.clip(rows, 0.5, STRIP_HEIGHT - 0.5) if allows_distant_edges else np.array(rows)
+    return sample_planes(scene, frame, strips, (STRIP_WIDTH, STRIP_HEIGHT), (4, 1)), targets.astype(np.float32)

@@ -100,6 +100,41 @@ test('outlines the card and not the toploader around it', async () => {
   expect(measureCornerDistanceMm(corners, outline.corners)).toBeLessThan(0.2);
 });
 
+test.each([
+  ['a row of three', 1],
+  ['a binder page of nine', 3],
+])('takes the central card of %s', async (_name, rowCount) => {
+  const cell = {
+    ...FRONTAL_VIEW,
+    widthPixels: 400,
+    heightPixels: 540,
+    cardHeightFraction: 0.9,
+    surface: 'slate',
+    offsetFractions: [0, 0],
+  };
+  const cells = await Promise.all(
+    Array.from({length: 3 * rowCount}, (_value, index) =>
+      renderFront(10 + index, cell),
+    ),
+  );
+  const {outline} = await detectInFile(
+    await sharp(
+      cells.map(({jpeg}) => jpeg),
+      {join: {across: 3}},
+    )
+      .jpeg()
+      .toBuffer(),
+  );
+  const expected = mapCorners(
+    cells[(cells.length - 1) / 2].corners,
+    ({x, y}) => ({
+      x: x + cell.widthPixels,
+      y: y + (cell.heightPixels * (rowCount - 1)) / 2,
+    }),
+  );
+  expect(measureCornerDistanceMm(expected, outline.corners)).toBeLessThan(0.3);
+});
+
 test.each(TABLE_SURFACE_NAMES)(
   'returns null for a bare %s table',
   async surface => {

@@ -1,14 +1,14 @@
 import {
   computeHomography,
+  getImageCorners,
   getRectangleCorners,
   type Quadrilateral,
   transformCorners,
 } from '../geometry';
 import type {RasterImage} from '../image';
 import {resolveModelPath, runModel} from '../inference/onnxRuntime';
-import {computeSigmoid, findMaximumIndex} from '../math';
+import {computeSigmoid} from '../math';
 import {alignEdges} from './alignEdges';
-import type {CardHolder} from './CardDetection';
 import {
   estimateSizeMm,
   measureCornerDistanceMm,
@@ -18,7 +18,7 @@ import {isPlausibleOutline} from './isPlausibleOutline';
 import {PLANE_COUNT, samplePlanes, type SamplingGrid} from './samplePlanes';
 import {traceMaskQuadrilateral} from './traceMaskQuadrilateral';
 
-// The grid, the scales and the order of HOLDERS match training/outline.
+// The grid and the scales match training/outline/views.py.
 const MODEL_PATH = resolveModelPath('card-locator.onnx');
 const GRID: SamplingGrid = {
   width: 128,
@@ -29,8 +29,9 @@ const GRID: SamplingGrid = {
 const MASK_SIZE = 64;
 const PHOTO_VIEW_SCALE = 1.08;
 const CARD_VIEW_SCALE = 1.35;
-const HOLDERS: CardHolder[] = ['none', 'sleeve', 'slab'];
 
+/** A card is a third as long as a binder page, and 0.45 times as long as a row of three. */
+const CENTER_VIEW_SCALE = 0.36 * CARD_VIEW_SCALE;
 const MAX_CARD_VIEW_COUNT = 3;
 /** Well inside the edge network's reach. */
 const CONVERGENCE_MM = 4;
@@ -39,7 +40,6 @@ export interface CardLocation {
   corners: Quadrilateral;
   /** Log odds that the rectangle is a trading card, by its appearance. */
   cardLogit: number;
-  holder: CardHolder;
 }
 
 /** Mirrors each square plane about its anti-diagonal. Applying it twice restores the input. */
@@ -56,20 +56,22 @@ function reflectPlanes(planes: Float32Array, size: number): Float32Array {
   return reflected;
 }
 
-/** Returns the mask, card and holder logits, averaged over the view and its mirror image, whose errors differ. */
-async function predictLogits(planes: Float32Array): Promise<Float32Array[]> {
+/** Averages the network over the view and its mirror image, whose errors differ. The holder output is only a training aid. */
+async function predictMask(
+  planes: Float32Array,
+): Promise<{mask: Float32Array; cardLogit: number}> {
   const dims = [1, PLANE_COUNT, GRID.height, GRID.width];
-  const outputs = await runModel(MODEL_PATH, {data: planes, dims});
-  const [mask, card, holders] = await runModel(MODEL_PATH, {
+  const [mask, card] = await runModel(MODEL_PATH, {data: planes, dims});
+  const [reflectedMask, reflectedCard] = await runModel(MODEL_PATH, {
     data: reflectPlanes(planes, GRID.width),
     dims,
   });
-  return [reflectPlanes(mask.data, MASK_SIZE), card.data, holders.data].map(
-    (logits, outputIndex) =>
-      logits.map(
-        (logit, index) => (logit + outputs[outputIndex].data[index]) / 2,
-      ),
-  );
+  return {
+    mask: reflectPlanes(reflectedMask.data, MASK_SIZE).map((logit, index) =>
+      computeSigmoid((logit + mask.data[index]) / 2),
+    ),
+    cardLogit: (card.data[0] + reflectedCard.data[0]) / 2,
+  };
 }
 
 /** Runs the locator on a rectified square around `region` that is `scale` times as long as the region. */
@@ -86,13 +88,8 @@ async function locateInView(
     width: side,
     height: side,
   });
-  const [mask, card, holders] = await predictLogits(
-    samplePlanes(photo, view, GRID),
-  );
-  const maskCorners = traceMaskQuadrilateral(
-    mask.map(computeSigmoid),
-    MASK_SIZE,
-  );
+  const {mask, cardLogit} = await predictMask(samplePlanes(photo, view, GRID));
+  const maskCorners = traceMaskQuadrilateral(mask, MASK_SIZE);
   const maskToPhoto = computeHomography(
     getRectangleCorners({x: 0, y: 0, width: MASK_SIZE, height: MASK_SIZE}),
     view,
@@ -101,24 +98,15 @@ async function locateInView(
   if (corners === null || !isPlausibleOutline(corners)) {
     return null;
   }
-  return {
-    corners,
-    cardLogit: card[0],
-    holder: HOLDERS[findMaximumIndex(holders)],
-  };
+  return {corners, cardLogit};
 }
 
-/** Finds a card-like rectangle to within a few millimetres: first in the whole photo, then in closer, rectified views. */
-export async function locateCard(
+/** Repeats the locator on rectified views of its own result until that settles. */
+async function refineLocation(
   photo: RasterImage,
+  initialLocation: CardLocation | null,
 ): Promise<CardLocation | null> {
-  const frame = getRectangleCorners({
-    x: 0,
-    y: 0,
-    width: photo.width,
-    height: photo.height,
-  });
-  let location = await locateInView(photo, frame, PHOTO_VIEW_SCALE);
+  let location = initialLocation;
   for (
     let viewIndex = 0;
     location !== null && viewIndex < MAX_CARD_VIEW_COUNT;
@@ -135,4 +123,25 @@ export async function locateCard(
     }
   }
   return location;
+}
+
+/** Finds a card-like rectangle in the whole photo, to within a few millimetres. */
+export async function locateCard(
+  photo: RasterImage,
+): Promise<CardLocation | null> {
+  return refineLocation(
+    photo,
+    await locateInView(photo, getImageCorners(photo), PHOTO_VIEW_SCALE),
+  );
+}
+
+/** Looks for a trading card in the middle third of `region`, which may be a row of three cards or a binder page. */
+export async function locateCentralCard(
+  photo: RasterImage,
+  region: Quadrilateral,
+): Promise<CardLocation | null> {
+  const location = await locateInView(photo, region, CENTER_VIEW_SCALE);
+  return location !== null && location.cardLogit > 0
+    ? refineLocation(photo, location)
+    : null;
 }

@@ -33,7 +33,9 @@ const GRID: SamplingGrid = {
 const STRIP_INPUT_LENGTH = PLANE_COUNT * ROW_COUNT * GRID.width;
 const STRIP_OUTPUT_LENGTH = SEGMENT_COUNT * ROW_COUNT;
 
-const MAX_PASS_COUNT = 3;
+/** The network reports an edge beyond its strip at the strip's last row, which only steers the next pass. */
+const MAX_MEASURED_SHIFT_MM = 6.3;
+const MAX_PASS_COUNT = 4;
 const CONVERGENCE_MM = 1;
 
 /** Four clear edges in the shape of a common card score above this. */
@@ -124,18 +126,19 @@ async function refineProposal(
   photo: RasterImage,
   proposal: Quadrilateral,
 ): Promise<ScoredCorners> {
-  let previous = proposal;
-  let prediction = await predictCorners(photo, proposal);
-  let best = prediction;
+  let best: ScoredCorners = {corners: proposal, score: -Infinity};
+  let corners = proposal;
+  let shiftMm = Infinity;
   for (
-    let pass = 1;
-    pass < MAX_PASS_COUNT &&
-    measureCornerDistanceMm(prediction.corners, previous) > CONVERGENCE_MM;
+    let pass = 0;
+    pass < MAX_PASS_COUNT && shiftMm > CONVERGENCE_MM;
     pass++
   ) {
-    previous = prediction.corners;
-    prediction = await predictCorners(photo, previous);
-    best = selectBetter(best, prediction);
+    const prediction = await predictCorners(photo, corners);
+    shiftMm = measureCornerDistanceMm(corners, prediction.corners);
+    corners = prediction.corners;
+    best =
+      shiftMm < MAX_MEASURED_SHIFT_MM ? selectBetter(best, prediction) : best;
   }
   return best;
 }

@@ -21,6 +21,13 @@ export function getRectangleCorners({
   ];
 }
 
+export function getImageCorners({
+  width,
+  height,
+}: Omit<Rectangle, keyof Point>): Quadrilateral {
+  return getRectangleCorners({x: 0, y: 0, width, height});
+}
+
 export function computeBoundingBox(points: readonly Point[]): Rectangle {
   const xValues = points.map(point => point.x);
   const yValues = points.map(point => point.y);

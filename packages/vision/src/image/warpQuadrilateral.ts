@@ -3,7 +3,7 @@ import type {Quadrilateral} from '../geometry/Point';
 import {
   computeBoundingBox,
   computeMeanSize,
-  getRectangleCorners,
+  getImageCorners,
   mapCorners,
 } from '../geometry/quadrilateral';
 import {clamp} from '../math/clamp';
@@ -94,7 +94,7 @@ function warpBilinear(
   {width, height}: ImageSize,
 ): RasterImage {
   const homography = computeHomography(
-    getRectangleCorners({x: 0, y: 0, width, height}),
+    getImageCorners({width, height}),
     corners,
   );
   const output = {
@@ -156,9 +156,5 @@ export function warpQuadrilateral(
 
 /** Scales the whole of `image` to `size`. */
 export function resizeImage(image: RasterImage, size: ImageSize): RasterImage {
-  return warpQuadrilateral(
-    image,
-    getRectangleCorners({x: 0, y: 0, width: image.width, height: image.height}),
-    size,
-  );
+  return warpQuadrilateral(image, getImageCorners(image), size);
 }
