@@ -8,7 +8,7 @@ export type BorderEdge = (typeof BORDER_EDGES)[number];
 export const SEGMENT_COUNT = 48;
 /** Segments stop this far from each corner, where rounding would mix in the table. */
 const CORNER_INSET_MM = 2;
-const MIN_DEPTH_MM = -1.5;
+const MIN_DEPTH_MM = -3;
 const MAX_DEPTH_MM = 11.5;
 
 /** The band along one card edge: averaged in segments along the edge, at full resolution in depth. */

@@ -1,22 +1,20 @@
-import {CHANNEL_COUNT} from '../image';
-import {clamp, computeMedian} from '../math';
-import {SEGMENT_COUNT} from './borderStrip';
+import {clamp} from '../math';
 import type {FrameCandidate} from './FrameCandidate';
 import {refineLine} from './refineLine';
 import type {StraightenedStrip} from './straightenStrip';
+import {
+  computeColorDistance,
+  computeMedianColor,
+  findNearestLineDepth,
+  MAX_BORDER_COLOR_DISTANCE,
+} from './stripProfile';
 
-const MIN_WIDTH_MM = 0.4;
 /** The frame network can take a line up to this deep for the card's edge behind a holder's rail. */
 const MAX_WIDTH_MM = 2.2;
-const LINE_THICKNESS_MM = 0.15;
-const MIN_STEP_WEIGHT = 0.3;
-const MIN_STEP_COUNT = Math.round(0.7 * SEGMENT_COUNT);
 /** Where the band's colour is read, as shares of its width. */
 const BAND_FRACTIONS = [0.35, 0.65];
 /** How far past the line the print's colour is read. The second offset clears the highlight on a rail. */
 const PRINT_OFFSETS_MM = [0.25, 0.8];
-/** Colour distance, in 8-bit levels, that uneven light causes between opposite borders. */
-const MAX_BORDER_COLOR_DISTANCE = 60;
 /** Colour distance that the etching of a foil border does not reach. */
 const MIN_PRINT_CONTRAST = 25;
 /** A sharp line makes this share of its colour change within this radius; the start of a soft border does not. */
@@ -24,59 +22,16 @@ const MIN_SHARPNESS = {radiusMm: 0.12, contrastShare: 0.65} as const;
 /** A colour that matches the opposite border also confirms the cut edge. */
 const CONFIRMED_CUT_CONFIDENCE = 0.9;
 
-/** Returns the depth of the outermost line that runs along most of the edge within `MAX_WIDTH_MM` of it. */
-function findShallowLineDepth({steps}: StraightenedStrip): number | null {
-  const depths = steps
-    .filter(
-      ({depthMm, weight}) =>
-        weight > MIN_STEP_WEIGHT &&
-        depthMm > MIN_WIDTH_MM &&
-        depthMm < MAX_WIDTH_MM,
-    )
-    .map(step => step.depthMm)
-    .sort((first, second) => first - second);
-  const startIndex = depths.findIndex(
-    (depthMm, index) =>
-      depths[index + MIN_STEP_COUNT - 1] - depthMm < LINE_THICKNESS_MM,
-  );
-  return startIndex < 0
-    ? null
-    : computeMedian(depths.slice(startIndex, startIndex + MIN_STEP_COUNT));
-}
-
-function computeMedianColor(
-  strip: StraightenedStrip,
-  depthMm: number,
-): number[] {
-  const {colors, depthCount, edgeIndex, offsetsMm, pixelsPerMm} = strip;
-  return Array.from({length: CHANNEL_COUNT}, (_, channel) =>
-    computeMedian(
-      offsetsMm.map((offsetMm, segment) => {
-        const depth = clamp(
-          Math.round(edgeIndex + (depthMm + offsetMm) * pixelsPerMm),
-          0,
-          depthCount - 1,
-        );
-        return colors[(segment * depthCount + depth) * CHANNEL_COUNT + channel];
-      }),
-    ),
-  );
-}
-
-function computeColorDistance(
-  first: readonly number[],
-  second: readonly number[],
-): number {
-  return Math.hypot(...first.map((value, channel) => value - second[channel]));
-}
-
 /** Returns the narrow border of a miscut card: a thin band that has the colour of the wide border opposite it. */
 export function findNarrowBorder(
   strip: StraightenedStrip,
   oppositeStrip: StraightenedStrip,
 ): FrameCandidate | null {
-  const widthMm = findShallowLineDepth(strip);
-  if (widthMm === null || findShallowLineDepth(oppositeStrip) !== null) {
+  const widthMm = findNearestLineDepth(strip, MAX_WIDTH_MM);
+  if (
+    widthMm === null ||
+    findNearestLineDepth(oppositeStrip, MAX_WIDTH_MM) !== null
+  ) {
     return null;
   }
   const bandColors = BAND_FRACTIONS.map(fraction =>

@@ -112,6 +112,13 @@ test("does not take a holder's rail inside the outline for a narrow border", asy
   expect(await measureLargestError(cardImage, 60, 45)).toBeLessThan(1);
 });
 
+test('includes a narrow border that the outline left out', async () => {
+  const cardImage = await createCardImage(
+    '<rect x="-1.8" width="65.3" height="88.9" fill="#f4f2ec"/><rect y="2.7" width="59.3" height="82.9" fill="#23408e"/>',
+  );
+  expect(await measureLargestError(cardImage, 30, 45)).toBeLessThan(1);
+});
+
 test('returns null for both axes of a borderless picture', async () => {
   const cardImage = await createCardImage(
     `<linearGradient id="sky" y2="1"><stop stop-color="#137"/><stop offset="1" stop-color="#4cb"/></linearGradient>

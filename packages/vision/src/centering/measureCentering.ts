@@ -8,6 +8,7 @@ import type {CardImage} from '../image';
 import {clamp, findMaximumIndex} from '../math';
 import {BORDER_EDGES, getLineDepthMm, sampleBorderStrip} from './borderStrip';
 import {findFrameCandidates} from './findFrameCandidates';
+import {includeOmittedBorders} from './includeOmittedBorders';
 import {locateCutEdges} from './locateCutEdges';
 import {selectFrame, type FramePair} from './selectFrame';
 import {straightenStrip} from './straightenStrip';
@@ -55,7 +56,7 @@ export async function measureCentering({
     straightenStrip(strip, cutEdges[index]),
   );
   const {leftRight, topBottom} = selectFrame(
-    await findFrameCandidates(straightenedStrips),
+    await findFrameCandidates(includeOmittedBorders(straightenedStrips)),
   );
   return {
     leftRight:
