@@ -5,7 +5,8 @@ import {alignEdges} from './alignEdges';
 import type {CardDetection} from './CardDetection';
 import {createCardOutline} from './createCardOutline';
 import {fitEdges} from './fitEdges';
-import {type CardLocation, locateCard, locateCentralCard} from './locateCard';
+import {getCenterCell, listRowCells} from './groupCells';
+import {type CardLocation, locateCard, locateCardInRegion} from './locateCard';
 import {CERTAIN_SCORE, selectEdges} from './selectEdges';
 
 /** Unclear edges and an odd shape count against a card, but never enough to overrule a clear card face. */
@@ -13,8 +14,7 @@ const LOGIT_PER_SCORE = 0.4;
 const MAX_LOGIT_PENALTY = 3;
 /** A confidence of 0.95. */
 const CERTAIN_LOGIT = 3;
-/** One of three or more cards; a card's own picture is usually a larger part of it. */
-const MAX_GROUP_MEMBER_AREA_FRACTION = 0.34;
+const MAX_GROUP_MEMBER_AREA_FRACTION = 0.52;
 
 interface Candidate {
   corners: Quadrilateral;
@@ -44,21 +44,30 @@ async function createCandidate(
   };
 }
 
-/** The locator merges adjacent cards into one rectangle, so a certain card in its middle takes precedence. */
-function selectCandidate(
-  outer: Candidate | null,
-  central: Candidate | null,
-): Candidate | null {
-  if (outer === null || central === null) {
-    return outer ?? central;
+/** The locator merges adjacent cards into one rectangle. Returns a certain card inside `outer`, if there is one. */
+async function findGroupMember(
+  photo: RasterImage,
+  outer: Candidate,
+): Promise<Candidate | null> {
+  // A full binder page has clear edges and a card's shape, so even a certain rectangle is probed at its centre.
+  const cells = [
+    getCenterCell(outer.corners),
+    ...(outer.isCertain ? [] : listRowCells(outer.corners, photo)),
+  ];
+  for (const cell of cells) {
+    const member = await createCandidate(
+      photo,
+      await locateCardInRegion(photo, cell),
+    );
+    if (
+      member?.isCertain &&
+      computeArea(member.corners) <
+        MAX_GROUP_MEMBER_AREA_FRACTION * computeArea(outer.corners)
+    ) {
+      return member;
+    }
   }
-  const isGroupMember =
-    central.isCertain &&
-    computeArea(central.corners) <
-      MAX_GROUP_MEMBER_AREA_FRACTION * computeArea(outer.corners);
-  return isGroupMember || outer.logit < Math.min(0, central.logit)
-    ? central
-    : outer;
+  return null;
 }
 
 /**
@@ -69,11 +78,16 @@ export async function detectCard(
   photo: RasterImage,
 ): Promise<CardDetection | null> {
   const outer = await createCandidate(photo, await locateCard(photo));
-  const central = await createCandidate(
-    photo,
-    await locateCentralCard(photo, outer?.corners ?? getImageCorners(photo)),
-  );
-  const candidate = selectCandidate(outer, central);
+  const candidate =
+    outer === null
+      ? await createCandidate(
+          photo,
+          await locateCardInRegion(
+            photo,
+            getCenterCell(getImageCorners(photo)),
+          ),
+        )
+      : ((await findGroupMember(photo, outer)) ?? outer);
   return (
     candidate && {
       outline: createCardOutline(fitEdges(photo, candidate.corners), photo),

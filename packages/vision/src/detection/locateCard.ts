@@ -30,8 +30,6 @@ const MASK_SIZE = 64;
 const PHOTO_VIEW_SCALE = 1.08;
 const CARD_VIEW_SCALE = 1.35;
 
-/** A card is a third as long as a binder page, and 0.45 times as long as a row of three. */
-const CENTER_VIEW_SCALE = 0.36 * CARD_VIEW_SCALE;
 const MAX_CARD_VIEW_COUNT = 3;
 /** Well inside the edge network's reach. */
 const CONVERGENCE_MM = 4;
@@ -135,12 +133,12 @@ export async function locateCard(
   );
 }
 
-/** Looks for a trading card in the middle third of `region`, which may be a row of three cards or a binder page. */
-export async function locateCentralCard(
+/** Looks for a trading card that about fills `region`. */
+export async function locateCardInRegion(
   photo: RasterImage,
   region: Quadrilateral,
 ): Promise<CardLocation | null> {
-  const location = await locateInView(photo, region, CENTER_VIEW_SCALE);
+  const location = await locateInView(photo, region, CARD_VIEW_SCALE);
   return location !== null && location.cardLogit > 0
     ? refineLocation(photo, location)
     : null;

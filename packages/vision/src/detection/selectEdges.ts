@@ -1,4 +1,10 @@
-import {intersectEdges, type Line, type Quadrilateral} from '../geometry';
+import {
+  computeArea,
+  getImageCorners,
+  intersectEdges,
+  type Line,
+  type Quadrilateral,
+} from '../geometry';
 import type {RasterImage} from '../image';
 import {resolveModelPath, runModel} from '../inference/onnxRuntime';
 import {
@@ -42,6 +48,8 @@ const CONVERGENCE_MM = 1;
 export const CERTAIN_SCORE = 3;
 /** The locator's usual errors: it includes the holder, or it leaves out the border. */
 const RETRY_MARGINS_MM = [-6, 4];
+/** Above this share of the photo, the photo's own border may be the card's edge. */
+const TIGHT_CROP_AREA_FRACTION = 0.7;
 
 interface ScoredLine {
   line: Line;
@@ -143,6 +151,25 @@ async function refineProposal(
   return best;
 }
 
+function listAlternatives(
+  photo: RasterImage,
+  proposal: Quadrilateral,
+): Quadrilateral[] {
+  const {width, height} = estimateSizeMm(proposal);
+  const resized = RETRY_MARGINS_MM.map(marginMm =>
+    projectRectangle(proposal, {
+      x: -marginMm,
+      y: -marginMm,
+      width: width + 2 * marginMm,
+      height: height + 2 * marginMm,
+    }),
+  );
+  const frame = getImageCorners(photo);
+  const isTightCrop =
+    computeArea(proposal) > TIGHT_CROP_AREA_FRACTION * computeArea(frame);
+  return isTightCrop ? [...resized, frame] : resized;
+}
+
 /**
  * Moves each edge of `proposal` onto the card's cut edge. The printed frame, a shadow, a sleeve and a slab's rails all
  * run parallel to it, often with more contrast, so a network chooses among them.
@@ -151,16 +178,11 @@ export async function selectEdges(
   photo: RasterImage,
   proposal: Quadrilateral,
 ): Promise<ScoredCorners> {
-  const {width, height} = estimateSizeMm(proposal);
   let best = await refineProposal(photo, proposal);
-  for (const marginMm of best.score < CERTAIN_SCORE ? RETRY_MARGINS_MM : []) {
-    const retry = projectRectangle(proposal, {
-      x: -marginMm,
-      y: -marginMm,
-      width: width + 2 * marginMm,
-      height: height + 2 * marginMm,
-    });
-    best = selectBetter(best, await refineProposal(photo, retry));
+  if (best.score < CERTAIN_SCORE) {
+    for (const alternative of listAlternatives(photo, proposal)) {
+      best = selectBetter(best, await refineProposal(photo, alternative));
+    }
   }
   return best;
 }

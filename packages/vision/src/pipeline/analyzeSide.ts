@@ -22,6 +22,7 @@ import {
   encodeReportImage,
   encodeThumbnail,
 } from './reportImage';
+import {MIN_READABLE_CONFIDENCE, weighCardText} from './weighCardText';
 
 export interface SideRequest {
   kind: AnalysisKind;
@@ -103,7 +104,7 @@ export async function analyzeSide({
   // A back with only text on it resembles paper, so the front alone decides whether this is a trading card.
   if (
     detection === null ||
-    (side === 'front' && detection.confidence < MIN_CARD_CONFIDENCE)
+    (side === 'front' && detection.confidence < MIN_READABLE_CONFIDENCE)
   ) {
     return {status: 'no_card'};
   }
@@ -116,7 +117,16 @@ export async function analyzeSide({
   const locatedSide: LocatedSide = {side, photo, detection, cardImage};
   const reason = kind === 'grade' ? findRejectionReason(locatedSide) : null;
   if (reason !== null) {
-    return {status: 'image_rejected', side, reason};
+    return side === 'front' && detection.confidence < MIN_CARD_CONFIDENCE
+      ? {status: 'no_card'}
+      : {status: 'image_rejected', side, reason};
+  }
+  const cardConfidence =
+    side === 'front'
+      ? weighCardText(detection.confidence, reading)
+      : detection.confidence;
+  if (side === 'front' && cardConfidence < MIN_CARD_CONFIDENCE) {
+    return {status: 'no_card'};
   }
   // sharp encodes on its own threads while this thread measures.
   const [imageJpeg, thumbnailJpeg, condition] = await Promise.all([
@@ -126,7 +136,7 @@ export async function analyzeSide({
   ]);
   return {
     status: 'ok',
-    cardConfidence: detection.confidence,
+    cardConfidence,
     reading,
     condition,
     imageJpeg,

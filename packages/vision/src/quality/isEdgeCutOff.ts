@@ -4,7 +4,8 @@ import type {CardOutline, ImageSize} from '../image';
 
 /** A typical border width: past it, a corner and the border beside it are both missing. */
 const MAX_CORNER_OVERHANG_MM = 3;
-const BORDER_CONTACT_MM = 1;
+/** With no edge to find, the outline ends within this distance of the photo's border. */
+const BORDER_CONTACT_MM = 3;
 /** A Yu-Gi-Oh! card is 4% narrower than the standard shape. */
 const MAX_SHORTFALL_FRACTION = 0.07;
 const STANDARD_RATIO = STANDARD_SIZE.longSideMm / STANDARD_SIZE.shortSideMm;

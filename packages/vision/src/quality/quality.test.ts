@@ -27,7 +27,7 @@ const SCENE = {
 async function renderSide(side, overrides = {}) {
   return (
     await renderCardPhoto(
-      createCardDesign(1),
+      createCardDesign(2),
       side,
       createPhotoScene(1, {...SCENE, ...overrides}),
     )
