@@ -1,7 +1,7 @@
 import {MAX_JSON_BODY_BYTES} from '@mintgauge/core';
 import {afterAll, expect, test, vi} from 'vitest';
 import {startTestServer} from '../../test/support/startTestServer';
-import {TestClient} from '../../test/support/TestClient';
+import {createTestUser, TestClient} from '../../test/support/TestClient';
 import {createServer} from './createServer';
 
 const server = await startTestServer();
@@ -32,6 +32,7 @@ test.each([
   [404, 'page_not_found', '/missing', '{}'],
   [400, 'invalid_request', '/cards/%E0', '{}'],
   [400, 'invalid_request', '/auth/login', '{"email":'],
+  [400, 'invalid_request', '/auth/login', ''],
   [413, 'body_too_large', '/auth/login', ' '.repeat(MAX_JSON_BODY_BYTES + 1)],
 ])(
   'answers %i %s for %s in the error format',
@@ -48,3 +49,24 @@ test.each([
     ]);
   },
 );
+
+test('accepts a JSON content type on a request with no body', async () => {
+  const user = await createTestUser(server);
+  const {status} = await user.sendRequest('DELETE', '/account', undefined, {
+    'content-type': 'application/json',
+  });
+  expect(status).toBe(204);
+});
+
+test('stores an unpaired surrogate as U+FFFD in text and jsonb columns alike', async () => {
+  const user = await createTestUser(server);
+  const {card} = await user.scanCard();
+  const {body} = await user.sendRequest('PATCH', `/cards/${card.id}`, {
+    notes: '1\ud83d',
+    slab: {company: 'PSA', grade: 9, certificateNumber: '1\ud83d'},
+  });
+  expect(body).toMatchObject({
+    notes: '1\ufffd',
+    slab: {certificateNumber: '1\ufffd'},
+  });
+});

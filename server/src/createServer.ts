@@ -32,6 +32,17 @@ function endConnectionsWhileClosing(app: ApiInstance): void {
   });
 }
 
+/** Many HTTP clients send a JSON content type with every request, including one that has no body. */
+function acceptEmptyJsonBodies(app: ApiInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>(
+    'application/json',
+    {parseAs: 'string'},
+    (request, body, done) =>
+      body === '' ? done(null) : parseJson(request, body, done),
+  );
+}
+
 /** Returns the API, not yet listening. The caller keeps ownership of the dependencies. */
 export async function createServer(
   dependencies: ServerDependencies,
@@ -56,6 +67,7 @@ export async function createServer(
   app.addHook('onRequest', async (request, reply) => {
     reply.headers({'x-request-id': request.id, 'cache-control': 'no-store'});
   });
+  acceptEmptyJsonBodies(app);
   endConnectionsWhileClosing(app);
   enforceAuthPolicy(app, dependencies);
   await registerOpenApi(app);

@@ -1,10 +1,18 @@
+import {isPlainObject} from 'es-toolkit';
 import pg, {type QueryResultRow} from 'pg';
 import type {Queryable} from './pool';
 
-/** The driver sends an object as JSON but an array as a PostgreSQL array, and array columns here are jsonb. */
+/** jsonb refuses an unpaired surrogate. Encoding it as UTF-8 gives U+FFFD, as in a text column. */
+function encodeJson(value: unknown): string {
+  return JSON.stringify(value, (_key, member) =>
+    typeof member === 'string' ? Buffer.from(member).toString() : member,
+  );
+}
+
+/** Object and array columns are jsonb. The driver would send an array as a PostgreSQL array. */
 function encodeValues(columns: object): unknown[] {
   return Object.values(columns).map(value =>
-    Array.isArray(value) ? JSON.stringify(value) : value,
+    Array.isArray(value) || isPlainObject(value) ? encodeJson(value) : value,
   );
 }
 
