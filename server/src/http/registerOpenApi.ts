@@ -3,7 +3,7 @@ import {errorResponseSchema} from '@mintgauge/core';
 import type {FastifySchema} from 'fastify';
 import {jsonSchemaTransform} from 'fastify-type-provider-zod';
 import {z} from 'zod';
-import packageManifest from '../../package.json';
+import packageManifest from '../../package.json' with {type: 'json'};
 import type {ApiInstance} from './ApiInstance';
 import type {UploadOptions} from './readMultipartFiles';
 
