@@ -15,6 +15,7 @@ from .fills import sample_color
 
 FONT_DIRECTORY = Path(__file__).resolve().parents[2] / "node_modules" / "@expo-google-fonts" / "inter"
 TEXT_LINE_COUNT = 60
+ELEMENT_WEIGHTS = {"caption": 3, "heading": 2, "column": 3, "logo": 4, "plate": 3, "rules": 1, "dashes": 0.5}
 
 
 @cache
@@ -80,7 +81,7 @@ def create_plate(height: int, length: int, background: np.ndarray, is_round: boo
 
 def create_element(max_length: int, background: np.ndarray) -> np.ndarray:
     """Returns one random design element, at most `max_length` pixels long, that stands out from `background`."""
-    kind = random.choices(["caption", "heading", "column", "logo", "plate", "rules", "dashes"], [3, 2, 3, 4, 3, 1, 0.5])[0]
+    kind = random.choices(list(ELEMENT_WEIGHTS), ELEMENT_WEIGHTS.values())[0]
     length = randint(max_length // 4, max_length)
     if kind == "logo":
         return create_plate(randint(35, 130), randint(35, 140), background, sample_boolean(0.5))
