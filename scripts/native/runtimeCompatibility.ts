@@ -11,6 +11,8 @@ const RUNTIME_PACKAGE_PATTERN =
 /** Uses of a missing API that were read and cannot run on a phone, by module path below node_modules/. */
 const REVIEWED_USES: Record<string, readonly string[]> = {
   // Behind a test for a browser.
+  '@tanstack/query-core/build/modern/focusManager.js': ['removeEventListener'],
+  '@tanstack/query-core/build/modern/onlineManager.js': ['removeEventListener'],
   'react/cjs/react.production.js': ['dispatchEvent'],
   'react-hook-form/dist/index.cjs.js': ['HTMLFormElement'],
   'react-hook-form/dist/index.esm.mjs': ['HTMLFormElement'],
@@ -23,7 +25,8 @@ const REVIEWED_USES: Record<string, readonly string[]> = {
     'getComputedStyle',
   ],
   'react-native-paper/src/components/Menu/Menu.tsx': ['document'],
-  // Defined by the library's native code.
+  // Defined by the library itself.
+  'zod/v4/core/registries.js': ['__zod_globalRegistry'],
   'nitro-core/js/lib/module/NitroModules.js': [
     'NitroModulesProxy',
     '__nitroDispatcher',
