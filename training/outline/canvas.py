@@ -146,4 +146,5 @@ class Canvas:
         layer_count = min(6, 1 + int(penumbra_mm * self.pixels_per_mm))
         opacity = uniform(0.15, 0.85) / layer_count
         for margin in np.linspace(0, penumbra_mm, layer_count):
-            self.draw_polygon(create_rounded_polygon(pad_box(box, margin), radius + margin) + offset, (0, 0, 0), opacity)
+            layer = create_rounded_polygon(pad_box(box, margin), radius + margin)
+            self.draw_polygon(layer + offset, (0, 0, 0), opacity)

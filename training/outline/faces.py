@@ -32,7 +32,8 @@ def sample_frame_box(canvas: Canvas) -> Box:
 def draw_front(canvas: Canvas, dataset: Dataset) -> None:
     left, top, right, bottom = frame = sample_frame_box(canvas) if sample_boolean(0.8) else canvas.get_box()
     uses_picture = sample_boolean(0.12)
-    canvas.draw_image(frame, crop_randomly(random.choice(dataset.pictures), 0.5) if uses_picture else sample_artwork(dataset))
+    artwork = crop_randomly(random.choice(dataset.pictures), 0.5) if uses_picture else sample_artwork(dataset)
+    canvas.draw_image(frame, artwork)
     if sample_boolean(0.5):
         color = random.choice([sample_gray(0, 0.2), sample_color()])
         canvas.draw_box(frame, color, stroke_mm=sample_log_uniform(0.2, 1.4), radius=random.choice([0, 0, 2]))
@@ -82,7 +83,8 @@ def draw_edge_wear(canvas: Canvas) -> None:
 def render_face(dataset: Dataset, pixels_per_mm: float) -> np.ndarray:
     """Returns a portrait card face with square corners."""
     size_mm = random.choices(list(SIZE_WEIGHTS), SIZE_WEIGHTS.values())[0]
-    border_color = random.choices([sample_paper_color(), sample_gray(0, 0.15), sample_gray(), sample_color()], [8, 2, 1, 2])[0]
+    border_colors = [sample_paper_color(), sample_gray(0, 0.15), sample_gray(), sample_color()]
+    border_color = random.choices(border_colors, [8, 2, 1, 2])[0]
     canvas = Canvas.create(size_mm, pixels_per_mm, border_color)
     if sample_boolean(0.6):
         canvas.draw_image(canvas.get_box(), dataset.sample_photo().face)

@@ -95,7 +95,8 @@ def draw_slab(canvas: Canvas, card: Box) -> np.ndarray:
     draw_card_well(canvas, card, background)
     label = (box[0] + 5, box[1] + 5, box[2] - 5, box[1] + 25)
     canvas.draw_box(label, random.choice([(215, 35, 45), (215, 35, 45), sample_color(), sample_gray()]))
-    canvas.draw_box(pad_box(label, -1.3), random.choices([sample_gray(0.85), (205, 180, 120), sample_gray()], [4, 1, 2])[0])
+    label_color = random.choices([sample_gray(0.85), (205, 180, 120), sample_gray()], [4, 1, 2])[0]
+    canvas.draw_box(pad_box(label, -1.3), label_color)
     canvas.draw_text(expand_box(label, -3, -2.5, -uniform(3, 25), -2.5), 3.8, sample_gray(0, 0.3))
     canvas.draw_text((label[2] - 14, label[1] + 4, label[2] - 3, label[3] - 4), uniform(4, 12), sample_gray(0, 0.3))
     return polygon

@@ -47,7 +47,7 @@ DISTANT_EDGE_STAGE = EdgeStage(2400, 3e-3, allows_distant_edges=True)
 def generate_batches(
     render_scene: Callable[[], Scene], create_example: Callable[[Scene], tuple], batch_size: int, refresh_count: int
 ) -> Iterator[list[Tensor]]:
-    """Yields batches from a pool in which `refresh_count` scenes change per batch: a view costs far less than a scene."""
+    """Yields batches from a pool in which `refresh_count` scenes change per batch, since scenes are expensive."""
     pool = [render_scene() for _ in range(POOL_SIZE)]
     while True:
         pool = pool[refresh_count:] + [render_scene() for _ in range(refresh_count)]
@@ -81,7 +81,8 @@ def compute_edge_losses(network: EdgeNetwork, batch: list[Tensor]) -> dict[str, 
 
 def train_locator(dataset: Dataset, output_directory: Path) -> None:
     options = SceneOptions(dataset, (240, 240), LOCATOR_PIXELS_PER_MM)
-    batches = generate_batches(lambda: sample_scene(LOCATOR_SCENE_WEIGHTS, options), views.create_locator_example, 20, 6)
+    render_scene = functools.partial(sample_scene, LOCATOR_SCENE_WEIGHTS, options)
+    batches = generate_batches(render_scene, views.create_locator_example, batch_size=20, refresh_count=6)
     network = LocatorNetwork().to(memory_format=torch.channels_last)
     train_network(network, lambda: compute_locator_losses(network, next(batches)), LOCATOR_STEP_COUNT)
     example_input = torch.zeros(1, 4, views.LOCATOR_SIZE, views.LOCATOR_SIZE)
