@@ -111,9 +111,7 @@ export async function buildPreview(outputDirectory: string): Promise<void> {
       reportCompressedSize: false,
       chunkSizeWarningLimit: Infinity,
       // "use client" in third-party packages concerns only server rendering.
-      rolldownOptions: {
-        checks: {moduleLevelDirective: false, bundlerTimings: false},
-      },
+      rolldownOptions: {checks: {moduleLevelDirective: false}},
     },
   });
 }

@@ -331,4 +331,14 @@ test('collection, portfolio and import', async ({
   await auditScreen('import-preview', getHeading(page, '3 new cards'));
   await getButton(page, 'Import 3 cards').click();
   await auditScreen('import-result', getHeading(page, '3 cards added'));
+
+  await getButton(page, 'View collection').click();
+  await page.getByRole('searchbox').fill('Whitlock');
+  server.marketSource.enqueueOutcomes([]);
+  await getButton(page, /Darius Whitlock/).click();
+  await getButton(page, /^Purchase price/).scrollIntoViewIfNeeded();
+  await auditScreen(
+    'card-without-photos',
+    getVisibleText(page, 'No prices yet'),
+  );
 });

@@ -57,11 +57,14 @@ export function FolderChoiceDialog({
         : onConfirm(choice));
     }
   };
-  const options = [
-    {id: null, name: 'No folder'},
-    ...folders,
-    {id: NEW_FOLDER_CHOICE, name: 'New folder'},
-  ];
+  const renderChoice = (id: string | null, title: string): ReactElement => (
+    <RadioRow
+      key={id}
+      title={title}
+      isSelected={id === choice}
+      onSelect={() => setChoice(id)}
+    />
+  );
 
   return (
     <FormDialog
@@ -73,26 +76,22 @@ export function FolderChoiceDialog({
       onSubmit={confirmChoice}
       onCancel={onCancel}>
       <View role="radiogroup" aria-label="Folder">
-        {options.map(({id, name}) => (
-          <RadioRow
-            key={String(id)}
-            title={name}
-            isSelected={id === choice}
-            onSelect={() => setChoice(id)}
+        {/* First, so that its field stays above the keyboard however many folders there are. */}
+        {renderChoice(NEW_FOLDER_CHOICE, 'New folder')}
+        {choice === NEW_FOLDER_CHOICE && (
+          <FormTextField
+            control={control}
+            name="name"
+            label="Folder name"
+            autoFocus
+            autoCapitalize="words"
+            returnKeyType="done"
+            onSubmitEditing={confirmChoice}
           />
-        ))}
+        )}
+        {renderChoice(null, 'No folder')}
+        {folders.map(({id, name}) => renderChoice(id, name))}
       </View>
-      {choice === NEW_FOLDER_CHOICE && (
-        <FormTextField
-          control={control}
-          name="name"
-          label="Folder name"
-          autoFocus
-          autoCapitalize="words"
-          returnKeyType="done"
-          onSubmitEditing={confirmChoice}
-        />
-      )}
     </FormDialog>
   );
 }

@@ -25,13 +25,15 @@ function SummaryRow({
   const navigation = useNavigation();
   return (
     <View style={styles.row}>
-      {children}
-      <AppText
-        variant="caption"
-        color="onSurfaceVariant"
-        style={styles.caption}>
-        {caption}
-      </AppText>
+      <View style={styles.reading}>
+        {children}
+        <AppText
+          variant="caption"
+          color="onSurfaceVariant"
+          style={styles.caption}>
+          {caption}
+        </AppText>
+      </View>
       <Touchable
         aria-label="Top movers"
         style={styles.link}
@@ -107,7 +109,14 @@ export function PortfolioSummary(): ReactElement | null {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
-  caption: {flex: 1},
+  reading: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
+  caption: {flexShrink: 1},
   link: {flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.xs},
   placeholder: {paddingBottom: CHART_HEIGHT},
 });

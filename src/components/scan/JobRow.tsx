@@ -5,7 +5,11 @@ import {useIsOnline} from '../../hooks/useIsOnline';
 import type {PendingJob} from '../../services/jobs/PendingJob';
 import {useAppTheme} from '../../theme';
 import {formatDate, formatTime} from '../../utils/formatters';
-import {ANALYSIS_KIND_LABELS, getJobInterruption} from '../analyzing/jobStatus';
+import {
+  ANALYSIS_KIND_LABELS,
+  formatRetryTime,
+  getJobInterruption,
+} from '../analyzing/jobStatus';
 import {AppIcon, ListRow, Tag} from '../shared';
 
 const STATE_LABELS: Record<PendingJob['state'], string> = {
@@ -27,7 +31,11 @@ export function JobRow({job, onPress}: JobRowProps): ReactElement {
   return (
     <ListRow
       thumbnailUri={useJobPhotoUri(job)}
-      title={interruption?.title ?? STATE_LABELS[job.state]}
+      title={
+        job.failureKind === 'rate_limited'
+          ? `Continues at ${formatRetryTime(job)}`
+          : (interruption?.title ?? STATE_LABELS[job.state])
+      }
       subtitle={`${formatDate(job.createdAt)} · ${formatTime(job.createdAt)}`}
       tone={interruption?.tone ?? 'primary'}
       tags={<Tag label={ANALYSIS_KIND_LABELS[job.kind]} />}

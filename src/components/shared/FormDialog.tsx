@@ -55,8 +55,8 @@ export function FormDialog({
           />
         </>
       }>
-      {children}
       {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
+      {children}
     </AppDialog>
   );
 }

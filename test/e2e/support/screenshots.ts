@@ -15,7 +15,9 @@ const VARIANTS = {
 /** Runs in the page, where react-native-web ignores the system's text size. Returns the function that undoes it. */
 function scaleText(fontScale: number) {
   const texts = Array.from(
-    document.querySelectorAll<HTMLElement>('[dir=auto]:not([aria-hidden])'),
+    document.querySelectorAll<HTMLElement>(
+      ':is([dir=auto], span):not([aria-hidden])',
+    ),
     element => {
       const {fontSize, lineHeight} = getComputedStyle(element);
       return {element, fontSize, lineHeight, cssText: element.style.cssText};
