@@ -41,7 +41,7 @@ const SELECT_HOLDINGS_SQL = `
       (SELECT MAX(taken_at_ms) FROM price_snapshots WHERE card_id = cards.id AND taken_at_ms <= ?), 0
     )
   ) AS prices
-  FROM cards WHERE id > ? AND saved_at_ms IS NOT NULL AND value_cents IS NOT NULL
+  FROM cards WHERE id > COALESCE(?, '') AND saved_at_ms IS NOT NULL AND value_cents IS NOT NULL
   ORDER BY id LIMIT ${PAGE_SIZE}`;
 
 function parseHoldingRow(row: HoldingRow): HoldingHistory {
@@ -78,7 +78,7 @@ export async function loadPortfolio(
     }
     rows = await database.queryRows<HoldingRow>(SELECT_HOLDINGS_SQL, [
       dayEndsMs[0],
-      holdings[holdings.length - 1]?.cardId ?? '',
+      holdings[holdings.length - 1]?.cardId ?? null,
     ]);
     holdings.push(...rows.map(parseHoldingRow));
   } while (rows.length === PAGE_SIZE);
