@@ -134,6 +134,7 @@ test("a regrade with another card's photos warns, and discarding it keeps the ca
   await getDialogButton(page, 'Save').click();
   await enqueueIdentification(server, 'soccer', {
     subjectName: 'Renata Valcourt',
+    cardNumber: '83',
   });
   await getButton(page, /^Grade this card/).click();
   await pickSamplePair(page, 'Renata Valcourt');

@@ -1,9 +1,9 @@
+import {randomUUID} from 'node:crypto';
 import {mkdir} from 'node:fs/promises';
 import path from 'node:path';
 import {systemClock} from '@mintgauge/core';
 import type {Locator} from '@playwright/test';
 import sharp from 'sharp';
-import {getSamplePhotoPath} from '../../dev/samples/samplePhotos';
 import {createSampleMarketSource} from '../../dev/server/createSampleMarketSource';
 import {seedSampleCollection} from '../../dev/server/seed/seedSampleCollection';
 import {
@@ -12,13 +12,13 @@ import {
   getHeading,
   getVisibleText,
   goBack,
-  openCapture,
   openCollection,
   startAnonymously,
-  takePhotoPair,
+  submitSampleCard,
   test,
 } from '../e2e/support';
 import {waitForPaint} from '../e2e/support/screenshots';
+import {TestClient} from '../support/TestClient';
 
 const OUTPUT_DIRECTORY = path.join(
   import.meta.dirname,
@@ -64,7 +64,7 @@ async function createMontage(screenshots: Buffer[]) {
   return sharp(row).resize(MONTAGE_WIDTH_PIXELS).webp({quality: 85});
 }
 
-test("writes the README's screenshots", async ({page, camera, server}) => {
+test("writes the README's screenshots", async ({page, server}) => {
   const screenshots = {light: [] as Buffer[], dark: [] as Buffer[]};
   async function captureScreen(topLocator: Locator) {
     await topLocator.evaluate(element => {
@@ -78,15 +78,18 @@ test("writes the README's screenshots", async ({page, camera, server}) => {
     }
   }
 
-  const {user} = await startAnonymously(page);
+  const {token, user} = await startAnonymously(page);
+  await new TestClient(server.url, token).sendRequest(
+    'POST',
+    '/entitlements/verify',
+    {store: 'dev', receipt: `basic:${randomUUID()}`},
+  );
   await seedSampleCollection(server.dependencies, user.id);
   await page.reload();
-  await openCapture(page, 'grade');
-  await expect(getButton(page, 'Take photo')).toBeEnabled();
-  await camera.showPhoto(getSamplePhotoPath('soccer-front'));
-  await captureScreen(getHeading(page, 'Front of card'));
+  await expect(getVisibleText(page, '20 of 25 left')).toBeVisible();
+  await captureScreen(getHeading(page, 'Mintgauge'));
 
-  await takePhotoPair(page, camera, 'soccer-front', 'soccer-back');
+  await submitSampleCard(page, 'grade', 'Renata Valcourt');
   await expect(getVisibleText(page, 'Sample listings')).toBeVisible();
   await page.mouse.move(0, 0);
   await captureScreen(getHeading(page, 'Result'));
