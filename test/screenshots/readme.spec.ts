@@ -98,7 +98,8 @@ test("writes the README's screenshots", async ({page, server}) => {
 
   await goBack(page);
   await openCollection(page);
-  await expect(getButton(page, /Anders Thornby/).locator('img')).toBeAttached();
+  await page.getByRole('radio', {name: 'Value'}).click();
+  await expect(getButton(page, /Mateo Calloway/).locator('img')).toBeAttached();
   await captureScreen(getHeading(page, 'Collection'));
 
   await mkdir(OUTPUT_DIRECTORY, {recursive: true});

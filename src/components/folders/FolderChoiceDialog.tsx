@@ -57,10 +57,10 @@ export function FolderChoiceDialog({
         : onConfirm(choice));
     }
   };
-  const renderChoice = (id: string | null, title: string): ReactElement => (
+  const renderChoice = (id: string | null, name: string): ReactElement => (
     <RadioRow
       key={id}
-      title={title}
+      title={name}
       isSelected={id === choice}
       onSelect={() => setChoice(id)}
     />

@@ -1,4 +1,5 @@
 import {DARK_COLORS, FIXED_COLORS, getGradeTone} from '../../../theme/colors';
+import {LOGO} from '../../../theme/logo';
 import {
   GAUGE_ARC,
   MAX_GRADE,
@@ -13,19 +14,19 @@ export const OWNER_ADJUSTED_NOTICE = html`<p class="warning">
 
 /** The mark that `Logo` draws on screen. */
 export function renderLogo(sizePixels: number): Html {
-  const {scanGradient, onDark, mint} = FIXED_COLORS;
+  const {size, cornerRadius, gradient, strokes} = LOGO;
   return html`<svg
     width="${sizePixels}"
     height="${sizePixels}"
-    viewBox="0 0 96 96"
+    viewBox="0 0 ${size} ${size}"
     fill="none"
-    stroke-width="4.5"
     stroke-linecap="round">
-    <rect width="96" height="96" rx="22" fill="${scanGradient[0]}" />
-    <rect x="24" y="15" width="48" height="66" rx="7" stroke="${onDark}" />
-    <path d="M35.9 52 A14 14 0 1 1 60.1 52" stroke="${mint}" />
-    <path d="M48 46 L54.5 40.5 M38 67 H58" stroke="${onDark}" />
-    <circle cx="48" cy="46" r="3.75" fill="${onDark}" />
+    <rect
+      width="${size}"
+      height="${size}"
+      rx="${cornerRadius}"
+      fill="${gradient[0]}" />
+    ${strokes.map(({path, color, width}) => html`<path d="${path}" stroke="${color}" stroke-width="${width}" />`)}
   </svg>`;
 }
 
