@@ -5,6 +5,7 @@ import {
   type WearScores,
 } from '@mintgauge/core';
 import {groupBy, mapValues, meanBy, sumBy} from 'es-toolkit';
+import {computeSigmoid} from '../../packages/vision/src/math';
 import {
   collectEvidence,
   type SideMark,
@@ -25,27 +26,29 @@ export interface MeasuredCard {
   centeringPercentages: CenteringPercentages;
 }
 
-/** Follows PSA's descriptions of each grade. It decides the kinds of damage that the graded cards seldom show. */
+/** The fit's starting point. The couplings and each `heavySize` stay fixed: few graded cards show one heavy defect alone. */
 const PRIOR_CALIBRATION: WearCalibration = {
   damageCurves: {
-    corner_rounding: {lightSize: 0.2, lightWeight: 0.035, heavySize: 0.8},
-    corner_whitening: {lightSize: 0.08, lightWeight: 0.03, heavySize: 2.5},
-    edge_whitening: {lightSize: 0.12, lightWeight: 0.08, heavySize: 6},
-    edge_chipping: {lightSize: 0.5, lightWeight: 0.05, heavySize: 1.5},
+    corner_rounding: {lightSize: 0.2, lightWeight: 0.035, heavySize: 1},
+    corner_whitening: {lightSize: 0.04, lightWeight: 0.02, heavySize: 3},
+    edge_whitening: {lightSize: 0.2, lightWeight: 0.12, heavySize: 6},
+    edge_chipping: {lightSize: 1.2, lightWeight: 0.05, heavySize: 3.5},
     dent: {lightSize: 0.3, lightWeight: 0.08, heavySize: 2},
-    crease: {lightSize: 3, lightWeight: 0.06, heavySize: 14},
-    scratch: {lightSize: 3, lightWeight: 0.07, heavySize: 60},
+    crease: {lightSize: 0.7, lightWeight: 0.06, heavySize: 7},
+    scratch: {lightSize: 0.6, lightWeight: 0.08, heavySize: 40},
     stain: {lightSize: 5, lightWeight: 0.07, heavySize: 40},
   },
-  cornerCoupling: 0.5,
-  aspectCoupling: 0.9,
+  cornerCoupling: 1,
+  aspectCoupling: 0.7,
   minGradeKnots: [1, 3.5, 6.5, 9],
   maxGradeKnots: [2.5, 6, 8.5, 10.5],
 };
 /** Mean loss that moving one parameter by a factor of e must save. */
-const PRIOR_PENALTY = 0.01;
-/** Cost of each grade by which a range misses, relative to a grade of width; 2 / cost of the cards fall outside. */
-const RANGE_MISS_COST = 7;
+const PRIOR_PENALTY = 0.02;
+/** Cost of a range that misses, in grades of width; set so that about 80% of the ranges hold the grade. */
+const RANGE_MISS_COST = 13;
+/** A range's ends are rounded, so the miss sets in at half a grade, smoothly over this many grades. */
+const RANGE_MISS_SOFTNESS = 0.3;
 const SEARCH_STEPS = [0.6, 0.4, 0.4, 0.25, 0.25, 0.15, 0.15, 0.08, 0.08, 0.04];
 
 /** Builds a calibration, calling `readOffset` once per free parameter for its distance from the prior. */
@@ -117,11 +120,11 @@ export function fitCalibration(
         value * Math.exp(readOffset());
       return {
         ...PRIOR_CALIBRATION,
-        damageCurves: mapValues(PRIOR_CALIBRATION.damageCurves, curve =>
-          mapValues(curve, scaleParameter),
-        ),
-        cornerCoupling: scaleParameter(PRIOR_CALIBRATION.cornerCoupling),
-        aspectCoupling: scaleParameter(PRIOR_CALIBRATION.aspectCoupling),
+        damageCurves: mapValues(PRIOR_CALIBRATION.damageCurves, curve => ({
+          ...curve,
+          lightSize: scaleParameter(curve.lightSize),
+          lightWeight: scaleParameter(curve.lightWeight),
+        })),
       };
     },
     calibration =>
@@ -155,10 +158,12 @@ export function fitCalibration(
           sides,
           calibration,
         );
+        const missGrades = Math.max(minGrade - grade, grade - maxGrade);
         return (
           maxGrade -
           minGrade +
-          RANGE_MISS_COST * Math.max(0, minGrade - grade, grade - maxGrade)
+          RANGE_MISS_COST *
+            computeSigmoid((missGrades - 0.5) / RANGE_MISS_SOFTNESS)
         );
       }),
   );

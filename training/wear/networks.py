@@ -157,8 +157,10 @@ class WearModel(nn.Module):
 
     def forward(self, pixels: Tensor) -> tuple[Tensor, ...]:
         side = pixels.permute(0, 3, 1, 2)
+        corners = crop_corners(side)
         return (
-            self.border.measure_corners(crop_corners(side)),
+            # A corner mirrored in its diagonal is the same corner, so the mean of both readings is less noisy.
+            (self.border.measure_corners(corners) + self.border.measure_corners(corners.transpose(2, 3))) / 2,
             *(self.border.measure_edges(strips) for strips in crop_edges(side)),
             self.surface(crop_surface(side)).sigmoid(),
         )

@@ -22,7 +22,7 @@ function createDefect(side, kind, severity) {
 
 test('names no limit for a flawless card', () => {
   expect(describeGrade(FLAWLESS)).toBe(
-    'Gem Mint 10. The card has crisp corners, a clean surface, good centering and clean edges.',
+    'Gem Mint 10. The photos show crisp corners, a clean surface, good centering and clean edges.',
   );
 });
 
@@ -45,7 +45,7 @@ test('lists the worst defect first and then the other findings', () => {
   ];
   expect(describeGrade({...FLAWLESS, surface: 2, edges: 8, defects})).toBe(
     'Very Good 3. The surface limits the grade: a heavy crease on both sides and light scratches on the front. ' +
-      'The edges show light whitening on the back. The card has crisp corners and good centering.',
+      'The edges show light whitening on the back. The photos show crisp corners and good centering.',
   );
 });
 

@@ -203,7 +203,7 @@ export function describeGrade(evidence: GradeEvidence): string {
     }
   });
   if (strengths.length > 0) {
-    sentences.push(`The card has ${joinPhrases(strengths)}.`);
+    sentences.push(`The photos show ${joinPhrases(strengths)}.`);
   }
   return [...sentences, ...listCaveats(evidence, centeringScore)].join(' ');
 }

@@ -4,7 +4,7 @@ import type {DefectKind} from './SideWear';
 export interface DamageCurve {
   lightSize: number;
   lightWeight: number;
-  /** The size that costs about one grade by itself. Four times as much costs about six. */
+  /** The second term alone costs about 1.5 grades at this size, and about 6 at four times this size. */
   heavySize: number;
 }
 

@@ -4,7 +4,7 @@ import {
   type WearScores,
 } from '@mintgauge/core';
 import {getRectangleCorners, type Rectangle} from '../geometry';
-import {computeMean, computeMedian} from '../math';
+import {clamp, computeMean, computeMedian} from '../math';
 import {CORNER_ZONE_MM} from './findEdgeMarks';
 import {FRONT_CORNER_NAMES, nameBackCorners} from './nameBackCorners';
 import type {DefectKind, SideCapture, SideWear, WearMark} from './SideWear';
@@ -22,12 +22,15 @@ const DIE_CUT_TOLERANCE_MM = 0.35;
 const BOUNDS_PADDING_MM = 0.8;
 /** Foil and artwork imitate light wear, so on graded cards a front's marks predict the grade less than a back's. */
 const FRONT_WEIGHTS: Partial<Record<DefectKind, number>> = {
-  corner_whitening: 0.4,
-  edge_whitening: 0.25,
-  scratch: 0.3,
+  corner_whitening: 0.3,
+  edge_whitening: 0.2,
+  scratch: 0.2,
 };
-/** A knock wears both faces of a corner, so without a back the front's corner stands for both. */
-const SINGLE_FACE_CORNER_WEIGHT = 2;
+/** Without a back, the front's corner stands for both; on worn graded cards the back shows several times as much. */
+const SINGLE_FACE_CORNER_WEIGHT = 6;
+/** Handling that whitens a card also blunts square corners; beside sharp ones, white is mostly light on a rough cut. */
+const BLUNT_CORNER_RADIUS_MM = 0.5;
+const MIN_SHARP_CORNER_WEIGHT = 0.1;
 
 /** Returns the largest corner radius that is no sign of wear on this side. */
 function findFactoryRadiusMm(side: SideWear, isDieCut: boolean): number {
@@ -51,6 +54,14 @@ function locateCorner(
   return {...origins[cornerIndex], width: sizeMm, height: sizeMm};
 }
 
+function getWhiteningWeight(radiusMm: number): number {
+  return clamp(
+    (radiusMm / BLUNT_CORNER_RADIUS_MM) ** 2,
+    MIN_SHARP_CORNER_WEIGHT,
+    1,
+  );
+}
+
 function getMarkWeight({kind, capture}: SideMark, hasBack: boolean): number {
   if (kind === 'corner_whitening' && !hasBack) {
     return SINGLE_FACE_CORNER_WEIGHT;
@@ -69,10 +80,8 @@ export function collectEvidence(
       ? []
       : [{side: back, cornerNames: nameBackCorners(front, back)}]),
   ];
-  const isDieCut =
-    computeMean(
-      faces.flatMap(({side}) => side.corners.map(corner => corner.dieCutLogit)),
-    ) > 0;
+  const corners = faces.flatMap(({side}) => side.corners);
+  const isDieCut = computeMean(corners.map(corner => corner.dieCutLogit)) > 0;
   const weighMark = (mark: SideMark): SideMark => ({
     ...mark,
     size: mark.size * getMarkWeight(mark, back !== null),
@@ -84,7 +93,7 @@ export function collectEvidence(
       const {whiteningMm2, radiusMm} = side.corners[cornerIndex];
       return {
         location: {capture: side, boundsMm: locateCorner(side, cornerIndex)},
-        whiteningMm2,
+        whiteningMm2: whiteningMm2 * Math.sqrt(getWhiteningWeight(radiusMm)),
         roundingMm: Math.max(0, radiusMm - findFactoryRadiusMm(side, isDieCut)),
       };
     });
@@ -101,8 +110,19 @@ export function collectEvidence(
     ];
   }
 
+  const edgeWhiteningWeight = getWhiteningWeight(
+    computeMean(corners.map(corner => corner.radiusMm)),
+  );
   const marks = faces.flatMap(({side}) =>
-    side.marks.map(mark => weighMark({...mark, capture: side})),
+    side.marks.map(mark =>
+      weighMark({
+        ...mark,
+        capture: side,
+        size:
+          mark.size *
+          (mark.kind === 'edge_whitening' ? edgeWhiteningWeight : 1),
+      }),
+    ),
   );
   return {
     cornerTL: listCornerMarks('cornerTL'),

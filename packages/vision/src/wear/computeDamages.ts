@@ -6,7 +6,7 @@ import type {WearCalibration} from './WearCalibration';
 
 const HEAVY_WEIGHT = 0.36;
 /** Above 1, so that traces of damage, which are often misread light, cost little. */
-const DAMAGE_EXPONENT = 1.5;
+const DAMAGE_EXPONENT = 1.25;
 
 /** Damage is additive and unbounded; 0 is flawless. */
 export type WearDamages = Record<keyof WearScores, number>;

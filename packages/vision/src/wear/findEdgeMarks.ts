@@ -16,7 +16,7 @@ const NOISE_FLOORS: readonly {kind: keyof EdgeProfiles; floorMm: number}[] = [
 /** Damaged cells within 4 mm of each other form one mark. */
 const MAX_GAP_CELL_COUNT = 6;
 const EVEN_LINE_SHARE = 0.8;
-const EVEN_LINE_REACH_CELL_COUNT = 2;
+const EVEN_LINE_REACH_CELL_COUNT = 1;
 const BOUNDS_PADDING_MM = 1.2;
 const CELL_MM = MODEL_LAYOUT.edgeCellPixels / MODEL_LAYOUT.pixelsPerMm;
 export const CORNER_ZONE_MM =

@@ -5,16 +5,19 @@ import {MODEL_LAYOUT, type SurfaceMaps} from './wearModel';
 
 /**
  * A cell counts in proportion to its probability above `floor`, so a mark's size varies smoothly between photos.
+ * The border has little artwork to mistake for damage, so it has its own, lower floor.
  * Artwork on clean graded cards seldom imitates a mark larger than `artworkSize`, which is subtracted.
  */
 const MARK_THRESHOLDS = [
-  {kind: 'crease', floor: 0.7, artworkSize: 30},
-  {kind: 'scratch', floor: 0.4, artworkSize: 0},
-  {kind: 'stain', floor: 0.7, artworkSize: 4},
+  {kind: 'crease', floor: 0.4, borderFloor: 0.4, artworkSize: 20},
+  {kind: 'scratch', floor: 0.7, borderFloor: 0.05, artworkSize: 0},
+  {kind: 'stain', floor: 0.5, borderFloor: 0.5, artworkSize: 2},
 ] as const;
 /** A crease vanishes over light print, so cells this far apart still join one mark. */
 const MAX_GAP_CELL_COUNT = 3;
-const MAX_FOLD_EDGE_DISTANCE_CELLS = 0;
+const BORDER_CELL_COUNT = 2;
+/** Summed weight of a crease's outermost cells from which it counts in full. */
+const FOLD_END_WEIGHT = 0.4;
 const BOUNDS_PADDING_MM = 0.5;
 const CELL_MM = MODEL_LAYOUT.surfaceCellPixels / MODEL_LAYOUT.pixelsPerMm;
 const INSET_MM = MODEL_LAYOUT.surfaceInsetPixels / MODEL_LAYOUT.pixelsPerMm;
@@ -25,20 +28,25 @@ interface DamagedCell extends Point {
 }
 
 function listDamagedCells(
-  probabilities: Float32Array,
-  columnCount: number,
-  floor: number,
+  surface: SurfaceMaps,
+  thresholds: (typeof MARK_THRESHOLDS)[number],
 ): DamagedCell[] {
+  const {columnCount, [thresholds.kind]: probabilities} = surface;
   const rowCount = probabilities.length / columnCount;
   const cells: DamagedCell[] = [];
   probabilities.forEach((probability, index) => {
+    const x = index % columnCount;
+    const y = Math.floor(index / columnCount);
+    const edgeDistance = Math.min(x, y, columnCount - 1 - x, rowCount - 1 - y);
+    const floor =
+      edgeDistance < BORDER_CELL_COUNT
+        ? thresholds.borderFloor
+        : thresholds.floor;
     if (probability > floor) {
-      const x = index % columnCount;
-      const y = Math.floor(index / columnCount);
       cells.push({
         x,
         y,
-        edgeDistance: Math.min(x, y, columnCount - 1 - x, rowCount - 1 - y),
+        edgeDistance,
         weight: (probability - floor) / (1 - floor),
       });
     }
@@ -80,17 +88,18 @@ function locateCluster(cluster: readonly DamagedCell[]): Rectangle {
 
 /** Returns each crease, scratch and stain. */
 export function findSurfaceMarks(surface: SurfaceMaps): WearMark[] {
-  return MARK_THRESHOLDS.flatMap(({kind, floor, artworkSize}) =>
-    clusterCells(
-      listDamagedCells(surface[kind], surface.columnCount, floor),
-    ).flatMap(cluster => {
+  return MARK_THRESHOLDS.flatMap(thresholds =>
+    clusterCells(listDamagedCells(surface, thresholds)).flatMap(cluster => {
+      const {kind, artworkSize} = thresholds;
       // A fold runs to the card's edge, where the lines of most artwork stop short.
-      const isFold =
-        kind === 'crease' &&
-        cluster.some(cell => cell.edgeDistance <= MAX_FOLD_EDGE_DISTANCE_CELLS);
+      const endWeight = sumBy(cluster, cell =>
+        cell.edgeDistance === 0 ? cell.weight : 0,
+      );
+      const foldShare =
+        kind === 'crease' ? Math.min(1, endWeight / FOLD_END_WEIGHT) : 0;
       const size =
         sumBy(cluster, cell => cell.weight) * CELL_MM -
-        (isFold ? 0 : artworkSize);
+        (1 - foldShare) * artworkSize;
       return size > 0 ? {kind, size, boundsMm: locateCluster(cluster)} : [];
     }),
   );
