@@ -2,7 +2,6 @@ import {readFile, writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import {limitGradeRange, summarizeGrade} from '@mintgauge/core';
 import {groupBy, range, round} from 'es-toolkit';
-import {format, resolveConfig} from 'prettier';
 import {
   summarizeGradeOutcomes,
   type GradeOutcome,
@@ -62,14 +61,12 @@ function gradeCard(
 }
 
 async function writeCalibration(calibration: WearCalibration): Promise<void> {
-  const filepath = resolveModelPath('wear-calibration.json');
-  const json = JSON.stringify(calibration, (_key, value) =>
-    typeof value === 'number' ? round(value, 3) : value,
+  const json = JSON.stringify(
+    calibration,
+    (_key, value) => (typeof value === 'number' ? round(value, 3) : value),
+    2,
   );
-  await writeFile(
-    filepath,
-    await format(json, {...(await resolveConfig(filepath)), filepath}),
-  );
+  await writeFile(resolveModelPath('wear-calibration.json'), `${json}\n`);
 }
 
 const cards: (TrainingCard & {measured: MeasuredCard | null})[] = [];
