@@ -2,7 +2,7 @@ import {identifyCard, type SideReading, STRONG_SCORE} from '../identity';
 
 /** Below this, even a card's vocabulary cannot lift the confidence to MIN_CARD_CONFIDENCE, so the text is not read. */
 export const MIN_READABLE_CONFIDENCE = 0.05;
-/** A famous athlete, a full team name or a game's phrase. */
+/** A full team name, a league's or a game's phrase, or a famous athlete with another word of that sport. */
 const CARD_VOCABULARY_LIKELIHOOD_RATIO = 19;
 /** Nearly every card front has a word on it, and most objects that resemble a full-bleed card have none. */
 const NO_TEXT_LIKELIHOOD_RATIO = 0.005;
