@@ -297,7 +297,7 @@ function drawTorso(pose: AthletePose, design: CardDesign): string {
   );
 }
 
-export function getJerseyNumber(design: CardDesign): number {
+function getJerseyNumber(design: CardDesign): number {
   return 7 + (design.cardNumber % 40);
 }
 

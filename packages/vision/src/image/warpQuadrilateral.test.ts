@@ -1,8 +1,7 @@
 import {expect, test} from 'vitest';
-import {getRectangleCorners, rotateOutline} from '../geometry';
+import {getImageCorners, getRectangleCorners, rotateOutline} from '../geometry';
 import {
   rectifyCardImage,
-  resizeImage,
   samplePixel,
   shrinkRegion,
   warpQuadrilateral,
@@ -93,7 +92,10 @@ test('shrinking one-pixel stripes gives gray instead of an alias', () => {
   const stripes = createGrayImage(
     Array(90).fill(Array.from({length: 90}, (_value, x) => (x % 2) * 255)),
   );
-  const {data} = resizeImage(stripes, {width: 10, height: 10});
+  const {data} = warpQuadrilateral(stripes, getImageCorners(stripes), {
+    width: 10,
+    height: 10,
+  });
   expect(Math.max(...data) - Math.min(...data)).toBeLessThan(32);
 });
 

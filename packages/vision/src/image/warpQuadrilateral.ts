@@ -153,8 +153,3 @@ export function warpQuadrilateral(
     size,
   );
 }
-
-/** Scales the whole of `image` to `size`. */
-export function resizeImage(image: RasterImage, size: ImageSize): RasterImage {
-  return warpQuadrilateral(image, getImageCorners(image), size);
-}

@@ -205,7 +205,7 @@ async function resolvePrinting(
       variant: printed.variant,
     }),
   );
-  const isPinned =
+  const isConclusive =
     identities.length > 0 &&
     identities.every(({year}) => year === identities[0].year) &&
     (releaseMatches.length > 0
@@ -213,13 +213,13 @@ async function resolvePrinting(
       : printed.cardNumber !== null && releaseKey === '');
   return {
     ...printed,
-    ...(isPinned && identities[0]),
+    ...(isConclusive && identities[0]),
     // The printed set name can be fuller, as in "Topps Series Two".
-    ...(isPinned &&
+    ...(isConclusive &&
       releaseMatches.length > 0 &&
       !identities[0].setName?.includes(' - ') && {setName: printed.setName}),
     candidates:
-      isPinned && identities.length === 1
+      isConclusive && identities.length === 1
         ? []
         : identities.slice(0, MAX_CANDIDATE_COUNT),
   };

@@ -17,12 +17,12 @@ const MIN_LINE_ELONGATION = 2;
 const MAX_PROBE_COUNT = 5;
 const FULL_PROBE_LENGTH_MM = 20;
 // In legible characters. Upside-down text never reads this well, so no reversed reading is needed.
-const CONCLUSIVE_LEAD = 6;
+const CONCLUSIVE_LEGIBILITY_MARGIN = 6;
 // People photograph cards upright, so turning one over takes clear evidence.
-const MIN_LEAD = 3;
+const MIN_LEGIBILITY_MARGIN = 3;
 
 /** Returns by how many legible characters `boxes` read better in reverse than as detected. */
-async function measureReverseLead(
+async function measureReverseMargin(
   reader: SideReader,
   boxes: TextBox[],
 ): Promise<number> {
@@ -34,19 +34,22 @@ async function measureReverseLead(
   const probes = [...boxes]
     .sort((first, second) => rankBox(second) - rankBox(first))
     .slice(0, MAX_PROBE_COUNT);
-  let lead = 0;
+  let margin = 0;
   for (const probe of probes.map(box =>
     truncateTextBox(box, PROBE_ELONGATION),
   )) {
-    lead -= measureLegibility(await reader.probeBox(probe));
-    if (lead > -CONCLUSIVE_LEAD) {
-      lead += measureLegibility(await reader.probeBox(reverseTextBox(probe)));
+    margin -= measureLegibility(await reader.probeBox(probe));
+    if (margin > -CONCLUSIVE_LEGIBILITY_MARGIN) {
+      margin += measureLegibility(await reader.probeBox(reverseTextBox(probe)));
     }
-    if (lead <= -MIN_LEAD || lead >= CONCLUSIVE_LEAD) {
+    if (
+      margin <= -MIN_LEGIBILITY_MARGIN ||
+      margin >= CONCLUSIVE_LEGIBILITY_MARGIN
+    ) {
       break;
     }
   }
-  return lead;
+  return margin;
 }
 
 function selectLines(boxes: TextBox[]): TextBox[] {
@@ -86,9 +89,9 @@ export async function findUprightReader(
     const lines = selectLines(await candidate.detectCardBoxes(scale)).filter(
       box => !isVerticalBox(box),
     );
-    const reverseLead = await measureReverseLead(candidate, lines);
-    if (Math.abs(reverseLead) >= MIN_LEAD) {
-      return reverseLead > 0 ? candidate.createRotatedReader(2) : candidate;
+    const reverseMargin = await measureReverseMargin(candidate, lines);
+    if (Math.abs(reverseMargin) >= MIN_LEGIBILITY_MARGIN) {
+      return reverseMargin > 0 ? candidate.createRotatedReader(2) : candidate;
     }
   }
   return reader;

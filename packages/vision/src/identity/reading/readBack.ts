@@ -33,7 +33,7 @@ const SAMPLE_ELONGATION = 12;
 const PROSE_PIXEL_LIMIT = 100_000;
 const UNCLASSIFIED_PROSE_PIXEL_LIMIT = 240_000;
 
-function sortBy(
+function sortBoxes(
   boxes: TextBox[],
   getRank: (box: TextBox) => number,
 ): TextBox[] {
@@ -69,7 +69,7 @@ async function readNumbers(
   const shortBoxes = boxes.filter(
     box => isShort(box) && box.thickness < MAX_NUMBER_THICKNESS_MM,
   );
-  const rankedBoxes = sortBy(
+  const rankedBoxes = sortBoxes(
     shortBoxes.filter(box => !isTableCell(box, shortBoxes)),
     box =>
       Math.min(box.centerY, 1.5 * (reader.outline.heightMm - box.centerY)) -
@@ -134,7 +134,7 @@ async function readSideNotices(reader: SideReader): Promise<void> {
   for (const quarterTurns of [1, 3] as const) {
     const sideReader = reader.createRotatedReader(quarterTurns);
     const boxes = await detectFooterBoxes(sideReader, SIDE_STRIP_HEIGHT_MM);
-    const longestBox = sortBy(boxes, box => -box.length).find(
+    const longestBox = sortBoxes(boxes, box => -box.length).find(
       box => !isShort(box),
     );
     const isReversed =
@@ -169,7 +169,7 @@ async function readHeader(
   };
   const boxes = await reader.detectBoxes(zone, HEADER_STRIP);
   await readNumbers(reader, boxes);
-  const headingBoxes = sortBy(
+  const headingBoxes = sortBoxes(
     [...boxes, ...coarseBoxes].filter(
       box =>
         box.length > MIN_HEADING_ELONGATION * box.thickness &&
@@ -221,7 +221,7 @@ export async function readBack(reader: SideReader): Promise<void> {
   }
   await readProse(
     reader,
-    sortBy(
+    sortBoxes(
       coarseBoxes.filter(box => !isShort(box)),
       rankHeading,
     ),

@@ -70,7 +70,7 @@ const CODE_PATTERN =
 const DAMAGED_NOTICE_PATTERN = /Wiz.*\d\W*$/;
 const WORD_PATTERN = /[A-Za-z]{4}/;
 // Recognizer input pixels; 100,000 take about as long as decoding two 12 MP photos.
-const SURVEY_PIXEL_BUDGET = 110_000;
+const CLASSIFICATION_PIXEL_BUDGET = 110_000;
 const TOTAL_PIXEL_BUDGET = 240_000;
 
 function isGameCard({category, scores}: Classification): boolean {
@@ -78,14 +78,17 @@ function isGameCard({category, scores}: Classification): boolean {
 }
 
 /** Reads the largest lines until the card is known to be a game card. */
-async function surveyCard(reader: SideReader, boxes: TextBox[]): Promise<void> {
+async function readLargestLines(
+  reader: SideReader,
+  boxes: TextBox[],
+): Promise<void> {
   const bodyBoxes = boxes
     .filter(box => !reader.isInZone(box, FOOTER_LINE_ZONE))
     .sort(
       (first, second) =>
         second.length * second.thickness - first.length * first.thickness,
     );
-  const pixelLimit = reader.spentPixelCount + SURVEY_PIXEL_BUDGET;
+  const pixelLimit = reader.spentPixelCount + CLASSIFICATION_PIXEL_BUDGET;
   for (const box of bodyBoxes) {
     if (
       reader.spentPixelCount > pixelLimit ||
@@ -266,7 +269,7 @@ async function readSecondPass(reader: SideReader): Promise<void> {
 export async function readFront(reader: SideReader): Promise<void> {
   const boxes = await reader.detectCardBoxes('coarse');
   await readFooter(reader);
-  await surveyCard(reader, boxes);
+  await readLargestLines(reader, boxes);
   const classification = classifyCard(reader.lines);
   const hasKnownLayout =
     classification.category !== 'other_tcg' ||

@@ -14,7 +14,7 @@ import {SideReader, type Zone} from './SideReader';
 const LABEL_HALF_WIDTH_MM = 42;
 const LABEL_FAR_EDGE_MM = 92;
 const LABEL_CENTER_MM = 62;
-const SURVEY_DETECTION = {pixelsPerUnit: 3.5};
+const PROBE_DETECTION = {pixelsPerUnit: 3.5};
 const LABEL_DETECTION = {pixelsPerUnit: 6.5};
 const MIN_LABEL_BOX_COUNT = 3;
 const MAX_LABEL_BOX_COUNT = 18;
@@ -41,7 +41,7 @@ function locateLabel(outline: CardOutline): Point {
 async function readLabelZone(reader: SideReader): Promise<boolean> {
   const zone = getLabelZone(reader.outline);
   if (
-    (await reader.detectBoxes(zone, SURVEY_DETECTION)).length <
+    (await reader.detectBoxes(zone, PROBE_DETECTION)).length <
     MIN_LABEL_BOX_COUNT
   ) {
     return false;

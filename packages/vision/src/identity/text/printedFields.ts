@@ -4,7 +4,7 @@ import type {CardLine} from '../SideReading';
 import {formatTitle} from './formatName';
 import {createCodeKey, createTextKey} from './textKeys';
 
-export const YEAR_PATTERN = /(?<![1-9])(?:19[3-9]\d|20[0-4]\d)(?!\d)/g;
+const YEAR_PATTERN = /(?<![1-9])(?:19[3-9]\d|20[0-4]\d)(?!\d)/g;
 const MAX_NAME_COUNT = 5;
 const COPYRIGHT_OWNER_PATTERN =
   /(?:19|20)\d\d,? ?(?:THE )?([A-Z][\w&' -]{2,30}?(?: GAMES\b|(?=,? (?:(?:TRADING )?CARDS?\b|COMPANY|CORP|INC\b|LLC|LTD))))/i;

@@ -24,7 +24,7 @@ const SCHEMA = `
 `;
 const MODEL_TYPE = protobuf.parse(SCHEMA).root.lookupType('Model');
 
-export const FLOAT_DATA_TYPE = 1;
+const FLOAT_DATA_TYPE = 1;
 export const ATTRIBUTE_TYPES = {float: 1, int: 2, ints: 7} as const;
 
 export interface OnnxTensor {
