@@ -55,6 +55,7 @@ export function createSearchText(card: Card): string {
       card.variant,
       CATEGORY_LABELS[card.category],
       card.slab?.company,
+      card.slab?.grade,
       card.slab?.certificateNumber,
       card.notes,
     ]
