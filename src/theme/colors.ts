@@ -57,7 +57,7 @@ export const FIXED_COLORS = {
   mint: '#5EEAB5',
   photoBackground: '#000000',
   scrim: 'rgba(0, 0, 0, 0.5)',
-  guideSearching: '#FFC107',
+  cameraGuide: '#FFC107',
   outerLine: '#FF4FD8',
   innerLine: '#00E5FF',
   defectMarker: '#FFC107',

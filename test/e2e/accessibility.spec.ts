@@ -223,7 +223,7 @@ test('incomplete and interrupted scans', async ({
   await acceptCrop(page, 'front');
   await getButton(page, 'Identify now').click();
   await getButton(page, 'Add the back').scrollIntoViewIfNeeded();
-  await auditScreen('result-doubtful', getButton(page, 'Add the back'));
+  await auditScreen('result-uncertain', getButton(page, 'Add the back'));
   const priceHint = getVisibleText(page, 'Many cards share this name');
   await priceHint.scrollIntoViewIfNeeded();
   await auditScreen('result-no-price', priceHint);

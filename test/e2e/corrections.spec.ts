@@ -150,7 +150,7 @@ test("a regrade with another card's photos warns, and discarding it keeps the ca
   await expect(getButton(page, /^Grade this card/)).toBeVisible();
 });
 
-test('confirming a doubtful name removes its warning', async ({
+test('confirming an uncertain name removes its warning', async ({
   page,
   server,
 }) => {

@@ -1,12 +1,11 @@
 import {FlashList} from '@shopify/flash-list';
 import {type ReactElement, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
+import type {Batch, Scan} from '../../services/jobs/groupScans';
 import {
-  type Batch,
   groupForReview,
   type ReviewGroup,
-  type Scan,
-} from '../../services/jobs/groupScans';
+} from '../../services/jobs/reviewGroups';
 import {SPACING} from '../../theme';
 import {CollectionSummary} from '../collection/CollectionSummary';
 import {ScanRow} from '../scan/ScanRow';
@@ -14,7 +13,7 @@ import {SectionHeading, Tag} from '../shared';
 import {BatchStatus} from './BatchStatus';
 
 const GROUP_TITLES: Record<ReviewGroup, string> = {
-  doubtful: 'Check these first',
+  uncertain: 'Check these first',
   ready: 'Ready to save',
   waiting: 'Waiting',
 };

@@ -162,6 +162,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.control,
     backgroundColor: FIXED_COLORS.controlOnDark,
   },
-  interruptedItem: {borderColor: FIXED_COLORS.guideSearching},
+  interruptedItem: {borderColor: FIXED_COLORS.cameraGuide},
   itemText: {flex: 1},
 });

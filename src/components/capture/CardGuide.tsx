@@ -40,7 +40,7 @@ function GuideOutline({width, height}: LayoutRectangle): ReactElement {
       <Path
         d={`M${corners.join(' M')}`}
         fill="none"
-        stroke={FIXED_COLORS.guideSearching}
+        stroke={FIXED_COLORS.cameraGuide}
         strokeWidth={4}
         strokeLinecap="round"
       />

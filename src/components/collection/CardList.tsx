@@ -45,9 +45,9 @@ export function CardList({
   );
   const renderCard = useCallback<ListRenderItem<CollectionCard>>(
     ({item}) => {
-      const CardItem = isGrid ? CardTile : CardRow;
+      const CardComponent = isGrid ? CardTile : CardRow;
       return (
-        <CardItem
+        <CardComponent
           card={item}
           isSelected={selectedIds?.has(item.id)}
           onPress={selectedIds ? toggleCard : openCard}

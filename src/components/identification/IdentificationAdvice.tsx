@@ -71,7 +71,7 @@ function NameWarning({card}: {card: Card}): ReactElement {
   );
 }
 
-/** Says when an identification is missing or doubtful, and offers the photo that would complete it. */
+/** Says when an identification is missing or uncertain, and offers the photo that would complete it. */
 export function IdentificationAdvice({card}: {card: Card}): ReactElement {
   return (
     <>

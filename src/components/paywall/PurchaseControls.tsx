@@ -89,10 +89,10 @@ export function PurchaseControls({
       };
     }
     // Buying the current plan again withdraws a downgrade to another paid plan.
-    const isDowngradeBought = pendingPlan !== null && pendingPlan !== 'free';
+    const isDowngradePurchased = pendingPlan !== null && pendingPlan !== 'free';
     if (
       selectedPlan === 'free' ||
-      selectedPlan === (isDowngradeBought ? pendingPlan : plan)
+      selectedPlan === (isDowngradePurchased ? pendingPlan : plan)
     ) {
       return {
         label: selectedPlan === plan ? 'Your current plan' : 'Your next plan',

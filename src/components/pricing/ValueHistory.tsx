@@ -1,4 +1,4 @@
-import {type Card, valueHolding} from '@mintgauge/core';
+import {type Card, computeHoldingValue} from '@mintgauge/core';
 import {type ReactElement, useMemo} from 'react';
 import {View} from 'react-native';
 import {Divider} from 'react-native-paper';
@@ -19,7 +19,7 @@ export function ValueHistory({card}: {card: Card}): ReactElement {
   const {data: snapshots} = usePriceSnapshots(card.id);
   const updateCard = useUpdateCard();
   const points = useMemo(() => listDailyPoints(snapshots ?? []), [snapshots]);
-  const {gain} = valueHolding(card);
+  const {gain} = computeHoldingValue(card);
   return (
     <Section title={TITLE}>
       {points.length > 0 && <ValueChart title={TITLE} points={points} />}

@@ -7,9 +7,7 @@ import {getAspectRatio} from '../../utils/sides';
 import {AppText, Touchable} from '../shared';
 import {computeNumberPositions, DEFECT_NUMBER_SIZE} from './defectNumberLayout';
 import {describeDefect} from './defectText';
-
-/** The outline lies outside the bounding box, so that it hides none of the defect. */
-const OUTLINE_OFFSET = 3;
+import {DEFECT_OUTLINE_OFFSET} from './reportConstants';
 
 /** The number that links a mark on an image to its row in the list. */
 export function DefectNumber({
@@ -121,7 +119,7 @@ const styles = StyleSheet.create({
   mark: {position: 'absolute', alignItems: 'center', justifyContent: 'center'},
   outline: {
     position: 'absolute',
-    inset: -OUTLINE_OFFSET,
+    inset: -DEFECT_OUTLINE_OFFSET,
     borderWidth: 1.5,
     borderRadius: RADII.badge,
     borderColor: FIXED_COLORS.defectMarker,

@@ -5,6 +5,8 @@ import {FIXED_COLORS} from '../../theme/colors';
 
 export const OWNER_ADJUSTED_LABEL = 'Adjusted by owner';
 export const MAX_GRADE = 10;
+/** The outline lies outside the bounding box, so that it hides none of the defect. */
+export const DEFECT_OUTLINE_OFFSET = 3;
 
 export const CENTERING_LINES: readonly {
   name: keyof AxisLines;

@@ -1,13 +1,17 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
 import {useCard} from '../../hooks/useCard';
-import {findIdentityDoubt, type Scan} from '../../services/jobs/groupScans';
+import type {Scan} from '../../services/jobs/groupScans';
 import {hasSucceeded} from '../../services/jobs/PendingJob';
+import {findUncertainField} from '../../services/jobs/reviewGroups';
 import {CardRow} from '../cards/CardRow';
 import {Tag} from '../shared';
 import {JobRow} from './JobRow';
 
-const DOUBT_LABELS = {name: 'Check the name', printing: 'Check the version'};
+const UNCERTAIN_FIELD_LABELS = {
+  name: 'Check the name',
+  printing: 'Check the version',
+};
 
 function RescanRow({
   cardId,
@@ -47,14 +51,19 @@ export function ScanRow({scan, tags}: ScanRowProps): ReactElement {
       <JobRow job={job} onPress={openJob} />
     );
   }
-  const doubt = findIdentityDoubt(scan.card);
+  const uncertainField = findUncertainField(scan.card);
   return (
     <CardRow
       card={scan.card}
       isPricePending={scan.isPricePending}
       tags={
         <>
-          {doubt && <Tag tone="warning" label={DOUBT_LABELS[doubt]} />}
+          {uncertainField && (
+            <Tag
+              tone="warning"
+              label={UNCERTAIN_FIELD_LABELS[uncertainField]}
+            />
+          )}
           {tags}
         </>
       }

@@ -43,7 +43,7 @@ export function AnalyzingScreen({
     }
   }, [isFocused, outcome, isRegrade, navigation, discardJobs, jobId]);
 
-  const continuesUnattended =
+  const canRunInBackground =
     job !== null && (interruption === null || interruption.remedy === 'wait');
   return (
     <Screen
@@ -54,7 +54,7 @@ export function AnalyzingScreen({
         </>
       }
       footer={
-        continuesUnattended && (
+        canRunInBackground && (
           <AppButton
             variant="secondary"
             label="Continue in the background"

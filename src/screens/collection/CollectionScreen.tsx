@@ -5,7 +5,7 @@ import {CollectionSummary} from '../../components/collection/CollectionSummary';
 import {FilterBar} from '../../components/collection/FilterBar';
 import {NoMatchState} from '../../components/collection/NoMatchState';
 import {SelectionActions} from '../../components/collection/SelectionActions';
-import {SelectionHeader} from '../../components/collection/SelectionHeader';
+import {SelectedCardsHeader} from '../../components/collection/SelectedCardsHeader';
 import {SortBar} from '../../components/collection/SortBar';
 import {PortfolioSummary} from '../../components/portfolio/PortfolioSummary';
 import {
@@ -39,7 +39,7 @@ export function CollectionScreen({
   const otherLayout = layout === 'grid' ? 'list' : 'grid';
 
   const header = selectedIds ? (
-    <SelectionHeader
+    <SelectedCardsHeader
       selectedCount={selectedIds.size}
       isAllSelected={
         selectedIds.size >= (totals?.cardCount ?? 0) &&

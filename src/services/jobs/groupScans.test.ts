@@ -1,6 +1,7 @@
 import {expect, test} from 'vitest';
-import {groupForReview, groupScans} from './groupScans';
+import {groupScans} from './groupScans';
 import {QUEUED_STATE} from './PendingJob';
+import {groupForReview} from './reviewGroups';
 
 function buildCard(id, fields = {}) {
   return {
@@ -67,7 +68,7 @@ test('lists a batch as one entry, each other card once, and no saved card', () =
   });
 });
 
-test('reviews refused and doubtful scans first, then cards by value, then waiting jobs', () => {
+test('reviews refused and uncertain scans first, then cards by value, then waiting jobs', () => {
   const cards = [
     buildCard('unpriced'),
     buildCard('cheap', {estimatedValue: 1}),
@@ -91,7 +92,7 @@ test('reviews refused and doubtful scans first, then cards by value, then waitin
       scans.map(scan => scan.id),
     ]),
   ).toEqual([
-    ['doubtful', ['refused', 'ambiguous', 'unknown']],
+    ['uncertain', ['refused', 'ambiguous', 'unknown']],
     ['ready', ['valuable', 'cheap', 'unpriced']],
     ['waiting', ['queued', 'without credit']],
   ]);

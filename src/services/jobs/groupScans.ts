@@ -3,11 +3,10 @@ import {
   type Card,
   convertFromCents,
   convertToCents,
-  MIN_TRUSTED_NAME_CONFIDENCE,
 } from '@mintgauge/core';
 import {groupBy, maxBy, orderBy, sumBy} from 'es-toolkit';
 import type {CollectionCard} from '../replica/collectionQuery';
-import {hasSucceeded, isInProgress, type PendingJob} from './PendingJob';
+import {hasSucceeded, type PendingJob} from './PendingJob';
 
 /** A captured card that is not saved: its job until the analysis succeeds, then its card. */
 export type Scan = {id: string; createdAt: string} & (
@@ -132,45 +131,4 @@ export function groupScans(
     ['createdAt'],
     ['desc'],
   );
-}
-
-/** Returns what is uncertain about a card's identification, or null. */
-export function findIdentityDoubt(card: Card): 'name' | 'printing' | null {
-  if (card.confidence < MIN_TRUSTED_NAME_CONFIDENCE) {
-    return 'name';
-  }
-  return card.candidates.length > 0 ? 'printing' : null;
-}
-
-const REVIEW_GROUPS = ['doubtful', 'ready', 'waiting'] as const;
-export type ReviewGroup = (typeof REVIEW_GROUPS)[number];
-
-export function getReviewGroup(scan: Scan): ReviewGroup {
-  if (scan.type === 'card') {
-    return findIdentityDoubt(scan.card) ? 'doubtful' : 'ready';
-  }
-  const {job} = scan;
-  return isInProgress(job) ||
-    hasSucceeded(job) ||
-    job.failureKind === 'no_credit'
-    ? 'waiting'
-    : 'doubtful';
-}
-
-/** Returns the non-empty groups in review order. Within one, jobs come first and cards follow by descending value. */
-export function groupForReview(
-  scans: readonly Scan[],
-): {group: ReviewGroup; scans: Scan[]}[] {
-  const sortedScans = orderBy(
-    scans,
-    [
-      scan =>
-        scan.type === 'job' ? Infinity : (scan.card.estimatedValue ?? -1),
-    ],
-    ['desc'],
-  );
-  return REVIEW_GROUPS.map(group => ({
-    group,
-    scans: sortedScans.filter(scan => getReviewGroup(scan) === group),
-  })).filter(section => section.scans.length > 0);
 }

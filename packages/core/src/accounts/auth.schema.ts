@@ -48,7 +48,7 @@ export const passwordResetSchema = newCredentialsSchema.extend({
 });
 export type PasswordReset = z.infer<typeof passwordResetSchema>;
 
-export const userSchema = z.object({
+const userSchema = z.object({
   id: idSchema,
   email: z.string().nullable(),
   isAnonymous: z.boolean(),

@@ -9,7 +9,7 @@ import {
 import {emailSchema} from './auth.schema';
 import type {Plan} from './entitlement.schema';
 
-export const supportPrioritySchema = z.enum(['normal', 'priority', 'vip']);
+const supportPrioritySchema = z.enum(['normal', 'priority', 'vip']);
 export type SupportPriority = z.infer<typeof supportPrioritySchema>;
 
 export const PLAN_PRIORITIES: Record<Plan, SupportPriority> = {

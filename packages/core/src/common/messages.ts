@@ -1,4 +1,4 @@
-/** User-facing sentences whose wording the product specification fixes. */
+/** User-facing text that the app and the server share. */
 export const MESSAGES = {
   photoTooSmall: 'Photo too small — move closer.',
   noCard: "Couldn't recognise a card",

@@ -16,4 +16,3 @@ export const catalogSearchResponseSchema = z.object({
   /** A player without listed cards has only a category and a name. */
   results: z.array(cardIdentitySchema).max(MAX_CATALOG_RESULT_COUNT),
 });
-export type CatalogSearchResponse = z.infer<typeof catalogSearchResponseSchema>;

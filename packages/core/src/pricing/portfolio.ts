@@ -2,7 +2,7 @@ import {
   computeChange,
   type Holding,
   type ValueChange,
-  valueHolding,
+  computeHoldingValue,
   type ValuePoint,
 } from './valuation';
 
@@ -40,7 +40,7 @@ function listDailyValues(
   holding: HoldingHistory,
   dayEndsMs: readonly number[],
 ): number[] {
-  const {valueCents} = valueHolding(holding);
+  const {valueCents} = computeHoldingValue(holding);
   if (valueCents === null) {
     return [];
   }
@@ -113,7 +113,7 @@ export function computePurchaseTotals(
 ): PurchaseTotals {
   const totals = {cardCount: 0, costCents: 0};
   let totalValueCents = 0;
-  for (const {valueCents, costCents} of holdings.map(valueHolding)) {
+  for (const {valueCents, costCents} of holdings.map(computeHoldingValue)) {
     if (valueCents !== null && costCents !== null) {
       totals.cardCount++;
       totals.costCents += costCents;

@@ -10,7 +10,7 @@ import {
 
 export const MAX_DISPLAYED_COMPARABLES = 10;
 
-export const comparableSchema = z.object({
+const comparableSchema = z.object({
   /** The market's id of the listing, which stays the same between searches. */
   id: z.string(),
   title: z.string(),

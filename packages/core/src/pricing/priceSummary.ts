@@ -1,4 +1,4 @@
-export const MIN_PRICE_SAMPLE_COUNT = 3;
+const MIN_PRICE_SAMPLE_COUNT = 3;
 /** One price in this many is dropped from each end. */
 const TRIM_DIVISOR = 10;
 

@@ -3,7 +3,7 @@ import {expect, test} from 'vitest';
 import {amountTextSchema} from './amountText.schema';
 import {computeGradingOutlook} from './gradingOutlook';
 import {computePortfolioTrend, computePurchaseTotals} from './portfolio';
-import {computeSeriesChange, valueHolding} from './valuation';
+import {computeSeriesChange, computeHoldingValue} from './valuation';
 
 const DAY_ENDS_MS = [10, 20, 30, 40];
 
@@ -28,7 +28,7 @@ test('values a holding in exact cents, and has no gain without both prices', () 
     {estimatedValue: 5, purchasePrice: 0, quantity: 1},
     {estimatedValue: null, purchasePrice: 5, quantity: 1},
   ];
-  expect(holdings.map(valueHolding)).toEqual([
+  expect(holdings.map(computeHoldingValue)).toEqual([
     {valueCents: 90, costCents: 30, gain: {amountCents: 60, fraction: 2}},
     {valueCents: 500, costCents: 0, gain: {amountCents: 500, fraction: null}},
     {valueCents: null, costCents: 500, gain: null},

@@ -47,7 +47,7 @@ export function computeSeriesChange(
 }
 
 /** Values a holding at its latest median. A missing price stays null and never counts as zero. */
-export function valueHolding({
+export function computeHoldingValue({
   estimatedValue,
   purchasePrice,
   quantity,

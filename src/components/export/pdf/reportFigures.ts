@@ -7,15 +7,16 @@ import type {
 } from '@mintgauge/core';
 import {clamp} from 'es-toolkit';
 import {formatLayoutPercentage} from '../../../utils/formatters';
-import {CENTERING_LINES} from '../../report/reportConstants';
+import {
+  CENTERING_LINES,
+  DEFECT_OUTLINE_OFFSET,
+} from '../../report/reportConstants';
 import {html, type Html, type HtmlContent} from './html';
 
 /** In CSS pixels. Two images of this width fit the narrower page. */
 const MAX_IMAGE_SIZE = {width: 326, height: 380};
 const WHOLE_IMAGE: BoundingBox = {x: 0, y: 0, width: 1, height: 1};
 const NUMBER_SIZE = 18;
-/** The outline lies outside the bounding box, so that it hides none of the defect. */
-const OUTLINE_OFFSET = 3;
 
 interface Size {
   width: number;
@@ -101,10 +102,10 @@ function renderDefectMark(
   defectIndex: number,
   size: Size,
 ): Html {
-  const left = boundingBox.x * size.width - OUTLINE_OFFSET;
-  const top = boundingBox.y * size.height - OUTLINE_OFFSET;
-  const width = boundingBox.width * size.width + 2 * OUTLINE_OFFSET;
-  const height = boundingBox.height * size.height + 2 * OUTLINE_OFFSET;
+  const left = boundingBox.x * size.width - DEFECT_OUTLINE_OFFSET;
+  const top = boundingBox.y * size.height - DEFECT_OUTLINE_OFFSET;
+  const width = boundingBox.width * size.width + 2 * DEFECT_OUTLINE_OFFSET;
+  const height = boundingBox.height * size.height + 2 * DEFECT_OUTLINE_OFFSET;
   // The number sits beside the box's longer side, toward the centre of the image.
   const getNumberStart = (
     start: number,

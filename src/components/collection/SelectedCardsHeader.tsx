@@ -4,7 +4,7 @@ import {BackHandler, Platform} from 'react-native';
 import {formatCount} from '../../utils/formatters';
 import {AppButton, type PressHandler, ScreenHeader} from '../shared';
 
-interface SelectionHeaderProps {
+interface SelectedCardsHeaderProps {
   selectedCount: number;
   isAllSelected: boolean;
   onSelectAll: PressHandler;
@@ -13,13 +13,13 @@ interface SelectionHeaderProps {
 }
 
 /** The header in selection mode. Its back button, and Android's, end the selection. */
-export function SelectionHeader({
+export function SelectedCardsHeader({
   selectedCount,
   isAllSelected,
   onSelectAll,
   onSelectNone,
   onEnd,
-}: SelectionHeaderProps): ReactElement {
+}: SelectedCardsHeaderProps): ReactElement {
   useFocusEffect(
     useCallback(() => {
       if (Platform.OS === 'android') {
