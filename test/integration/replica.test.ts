@@ -117,7 +117,10 @@ test('filters by folder and searches every term without case, accents or punctua
     subjectName: "Shaquille O'Neal",
     notes: '100% mint',
   });
-  await patchCard(device, cardIds[3], {subjectName: 'ピカチュウ'});
+  await patchCard(device, cardIds[3], {
+    subjectName: 'ピカチュウ',
+    slab: {company: 'BGS', grade: 9.5, certificateNumber: null},
+  });
 
   expect(await listCardNumbers({folderId: folder.id})).toEqual([1]);
   expect(await listCardNumbers({folderId: null})).toEqual([4, 3, 2]);
@@ -126,6 +129,7 @@ test('filters by folder and searches every term without case, accents or punctua
     ['o’neal', [3]],
     ['pokemon', [2]],
     ['ピカ', [4]],
+    ['bgs 9.5', [4]],
     ['%', [3]],
     ["' OR 1=1", []],
   ]) {
