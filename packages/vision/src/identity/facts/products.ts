@@ -117,8 +117,7 @@ export const GENERIC_PRODUCT_WORDS = new Set(
 /** Words that distinguish releases of one product line, most specific first, as `phrase|suffix of the set name`. */
 export const RELEASE_QUALIFIERS = parseTable(`
   Series One; Series Two; Series 1|Series One; Series 2|Series Two; Update Series|Update; High Number; Sapphire
-  Women's Champions League|UEFA Women's Champions League; Club Competitions|UEFA Club Competitions; Premier League
-  World Cup; Bundesliga; La Liga; Serie A; UEFA; FIFA; MLS; WNBA; WWE; AEW; UFC; Formula 1; NASCAR
+  Premier League; World Cup; Bundesliga; La Liga; Serie A; UEFA; FIFA; MLS; WNBA; WWE; AEW; UFC; Formula 1; NASCAR
 `).map(([phrase, suffix = phrase]) => ({phrase, suffix}));
 
 /** Card number prefixes of releases whose legal lines name only the brand. */

@@ -14,7 +14,7 @@ const PERSON_PARTICLES = new Set([
 ]);
 const ROMAN_NUMERAL_PATTERN = /^(ii|iii|iv|vi|vii|viii|ix|xi)$/;
 const ACRONYM_PATTERN =
-  /^([^aeiouyà-ü]{2,4}|[aeo]j|uefa|fifa|nba|wnba|wwe|ufc|aew|usa|uwcl|ucl|epl)$/;
+  /^([^aeiouyà-ü]{2,4}|[aeo]j|uefa|fifa|nba|wnba|wwe|ufc|aew|usa|ucl|epl)$/;
 const ABBREVIATION_PATTERN = /^(jr|sr|mr|dr|st)\.?$/;
 
 function capitalizeWord(word: string): string {
