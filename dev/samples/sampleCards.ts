@@ -11,7 +11,7 @@ export const SAMPLE_CARDS = [
   {
     id: 'fantasy',
     subjectName: 'Cinderwing Phoenix',
-    conditionLabel: 'Light edge wear',
+    conditionLabel: 'Edge wear',
   },
   {id: 'soccer', subjectName: 'Renata Valcourt', conditionLabel: 'Worn corner'},
   {id: 'hockey', subjectName: 'Anders Thornby', conditionLabel: 'Creased'},

@@ -4,7 +4,6 @@ import {
   computeMean,
   computeMedian,
   computeQuantile,
-  computeRobustDeviation,
   computeStandardDeviation,
   findMaximumIndex,
   fitLine,
@@ -26,10 +25,9 @@ describe('statistics', () => {
     expect([computeMean([]), computeMedian([])]).toEqual([NaN, NaN]);
   });
 
-  test('an outlier changes the standard deviation but not the robust deviation', () => {
+  test('an outlier changes the standard deviation', () => {
     expect(computeStandardDeviation([1, 2, 3, 4, 5])).toBeCloseTo(Math.SQRT2);
     expect(computeStandardDeviation([1, 2, 3, 4, 500])).toBeGreaterThan(100);
-    expect(computeRobustDeviation([1, 2, 3, 4, 500])).toBeCloseTo(1.4826);
   });
 });
 

@@ -1,6 +1,3 @@
-/** Ratio of the standard deviation to the median absolute deviation of a normal distribution. */
-const NORMAL_CONSISTENCY_FACTOR = 1.4826;
-
 /** Returns the arithmetic mean, or NaN when `values` is empty. */
 export function computeMean(values: ArrayLike<number>): number {
   let sum = 0;
@@ -34,13 +31,4 @@ export function computeQuantile(
 /** Returns the median, or NaN when `values` is empty. */
 export function computeMedian(values: ArrayLike<number>): number {
   return computeQuantile(values, 0.5);
-}
-
-/** Estimates the standard deviation from the median absolute deviation, which ignores outliers. */
-export function computeRobustDeviation(values: ArrayLike<number>): number {
-  const median = computeMedian(values);
-  const deviations = new Float64Array(values).map(value =>
-    Math.abs(value - median),
-  );
-  return NORMAL_CONSISTENCY_FACTOR * computeMedian(deviations);
 }
