@@ -37,7 +37,9 @@ function subscribeToAppState(listener: () => void): () => void {
 export function useCardCamera(): CardCamera {
   const {permissions} = usePlatform();
   const cameraRef = useRef<CameraHandle>(null);
-  const [permission, setPermission] = useState<CameraPermission | 'requesting'>('requesting');
+  const [permission, setPermission] = useState<CameraPermission | 'requesting'>(
+    'requesting',
+  );
   const [status, setStatus] = useState<CameraStatus>({state: 'starting'});
   const [isTorchOn, setIsTorchOn] = useState(false);
   const isFocused = useIsFocused();
