@@ -6,6 +6,7 @@ import {
 } from '@mintgauge/core';
 import {format} from 'date-fns/format';
 import {formatDistanceStrict} from 'date-fns/formatDistanceStrict';
+import {parseISO} from 'date-fns/parseISO';
 
 const LOCALE = 'en-US';
 const integerFormat = new Intl.NumberFormat(LOCALE);
@@ -76,4 +77,9 @@ export function formatPrinting({
 /** Formats a fraction of the parent's size as a layout percentage. */
 export function formatLayoutPercentage(fraction: number): `${number}%` {
   return `${100 * fraction}%`;
+}
+
+/** Formats "2026-11" as "November 2026". */
+export function formatMonth(yearMonth: string): string {
+  return format(parseISO(yearMonth), 'MMMM yyyy');
 }

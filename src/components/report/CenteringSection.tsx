@@ -1,4 +1,5 @@
 import {
+  CENTERING_STANDARDS_DATE,
   getCenteringGradeLimits,
   MESSAGES,
   type CardSide,
@@ -10,6 +11,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Divider} from 'react-native-paper';
 import {createStyleHook, RADII, SPACING} from '../../theme';
+import {formatMonth} from '../../utils/formatters';
 import {SIDE_LABELS} from '../../utils/sides';
 import {AppButton, AppText, Notice, Section, Tag} from '../shared';
 import {CenteringLegend, CenteringOverlay} from './CenteringOverlay';
@@ -91,6 +93,9 @@ function GraderLimits({
           </View>
         ))}
       </View>
+      <AppText variant="caption" color="onSurfaceVariant">
+        Graders' standards as of {formatMonth(CENTERING_STANDARDS_DATE)}
+      </AppText>
     </>
   );
 }
