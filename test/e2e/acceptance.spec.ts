@@ -36,6 +36,17 @@ import {
 
 const SCORE_PATTERN = '(10|[1-9](\\.5)?)';
 
+/** The app is closed first, because a jump of the clock would expire the image URLs that it is downloading. */
+async function reopenAppAfterDays(
+  page: Page,
+  server: TestServer,
+  dayCount: number,
+) {
+  await page.goto('about:blank');
+  server.clock.advanceTime(dayCount * DAY_MS);
+  await page.goto('/');
+}
+
 async function readGradesUsed({pool}: TestServer) {
   const {rows} = await pool.query('SELECT grades_used FROM entitlements');
   return rows[0].grades_used;
@@ -104,7 +115,7 @@ test('check 2: free user out of credits', async ({page, server}) => {
 test('check 3: basic quota after upgrade', async ({page, server}) => {
   server.clock.advanceTime(-10 * DAY_MS);
   await startWithUsedGrades(page, server, 1);
-  server.clock.advanceTime(10 * DAY_MS);
+  await reopenAppAfterDays(page, server, 10);
   await openAccountTab(page);
   await getButton(page, 'Upgrade').click();
   await completePurchase(page, 'Upgrade to Basic');
@@ -123,8 +134,7 @@ test('check 3: basic quota after upgrade', async ({page, server}) => {
 
 test('check 4: period reset', async ({page, server}) => {
   await startWithUsedGrades(page, server, 2);
-  server.clock.advanceTime(31 * DAY_MS);
-  await page.reload();
+  await reopenAppAfterDays(page, server, 31);
 
   await expect(getVisibleText(page, '2 of 2 left')).toBeVisible();
   await openAccountTab(page);

@@ -1,4 +1,4 @@
-import {DAY_MS} from '@mintgauge/core';
+import {MINUTE_MS} from '@mintgauge/core';
 import {
   completePurchase,
   expect,
@@ -62,7 +62,7 @@ test('a downgrade is shown as pending, and a new account gets the plan only thro
   await page.getByRole('radio', {name: /^Pro/}).click();
   await completePurchase(page, 'Upgrade to Pro');
   await getButton(page, 'Change plan').click();
-  server.clock.advanceTime(DAY_MS);
+  server.clock.advanceTime(MINUTE_MS);
   await page.getByRole('radio', {name: /^Basic/}).click();
   await completePurchase(page, 'Switch to Basic');
   await expect(
