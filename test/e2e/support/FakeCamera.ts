@@ -3,6 +3,10 @@ import {readFile} from 'node:fs/promises';
 
 /** Runs in the page. Chromium's fake device still decides the permission, but it cannot change its picture. */
 function replaceCameraFrames() {
+  // about:blank has no camera API.
+  if (!navigator.mediaDevices) {
+    return;
+  }
   const FRAME_INTERVAL_MS = 200;
   const canvas = document.createElement('canvas');
   const context = canvas.getContext('2d')!;
